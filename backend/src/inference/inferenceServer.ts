@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+
+import { ApiError } from '../ApiError';
+
+export interface InferenceServer {
+  /** OpenAI-compatible base address that ends in `/v1`. */
+  url: string;
+  model: string;
+  apiKey?: string;
+}
+
+interface InferenceRequest {
+  path: string;
+  body: FormData | Record<string, unknown>;
+  signal: AbortSignal;
+}
+
+/** Returns the response body. Throws `signal.reason` after an abort, and `upstream_error` for any other failure. */
+export async function requestBytes(server: InferenceServer, request: InferenceRequest): Promise<Buffer> {
+  const { path, body, signal } = request;
+  const headers = new Headers();
+  if (server.apiKey) headers.set('authorization', `Bearer ${server.apiKey}`);
+  if (!(body instanceof FormData)) headers.set('content-type', 'application/json');
+
+  let response: Response;
+  let responseBody: ArrayBuffer;
+  try {
+    response = await fetch(server.url + path, {
+      method: 'POST',
+      headers,
+      body: body instanceof FormData ? body : JSON.stringify(body),
+      signal,
+    });
+    responseBody = await response.arrayBuffer();
+  } catch {
+    signal.throwIfAborted();
+    throw new ApiError('upstream_error', `Connection to the inference server failed for ${path}`);
+  }
+  if (!response.ok) {
+    throw new ApiError('upstream_error', `Inference server returned status ${response.status} for ${path}`);
+  }
+  return Buffer.from(responseBody);
+}
+
+export async function requestJson<Output>(
+  server: InferenceServer,
+  request: InferenceRequest,
+  schema: z.ZodType<Output>,
+): Promise<Output> {
+  const responseBody = await requestBytes(server, request);
+  try {
+    return schema.parse(JSON.parse(responseBody.toString()));
+  } catch {
+    // The parser's own message can quote user text.
+    throw new ApiError('upstream_error', `Inference server returned an invalid body for ${request.path}`);
+  }
+}
