@@ -30,7 +30,7 @@ export const translateRequestSchema = z
   })
   .refine(({ from, to }) => isValidLanguagePair(from, to), {
     path: ['to'],
-    message: '`from` and `to` must be one user language and one different target variety',
+    error: '`from` and `to` must be one user language and one different target variety',
   });
 export type TranslateRequest = z.infer<typeof translateRequestSchema>;
 
