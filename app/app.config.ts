@@ -1,0 +1,93 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishPrompts from './src/locales/native/en.json';
+
+const APPLICATION_ID = 'com.wakha.app';
+
+const config: ExpoConfig = {
+  name: 'Wakha',
+  slug: 'wakha',
+  scheme: 'wakha',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  locales: {
+    en: './src/locales/native/en.json',
+    fr: './src/locales/native/fr.json',
+    es: './src/locales/native/es.json',
+    de: './src/locales/native/de.json',
+    nl: './src/locales/native/nl.json',
+    ar: './src/locales/native/ar.json',
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocationDefaultAccuracyReduced: true,
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: '#FFF1E6',
+    },
+    // The project template and library manifests declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    '@bacons/apple-targets',
+    [
+      'expo-audio',
+      {
+        microphonePermission: englishPrompts.ios.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    'expo-iap',
+    // Right-to-left layout is enabled by default. Leave `supportsRTL` and `forcesRTL` unset: with either, the
+    // module overwrites at each launch the direction that the app stored through I18nManager.
+    'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishPrompts.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      // Also adds the App Group `group.<APPLICATION_ID>` to the app. The keyboard uses the same group.
+      'expo-share-intent',
+      {
+        iosShareExtensionName: 'Wakha Share',
+        // A `public.audio` predicate would hide the app for a voice message whose type iOS does not declare.
+        iosActivationRules: { NSExtensionActivationSupportsFileWithMaxCount: 1 },
+        androidIntentFilters: ['audio/*', 'application/ogg'],
+        androidMultiIntentFilters: ['audio/*', 'application/ogg'],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 180,
+        backgroundColor: '#F8F9FA',
+        dark: { image: './assets/images/splash.png', backgroundColor: '#151718' },
+      },
+    ],
+  ],
+};
+
+export default config;
