@@ -1,0 +1,96 @@
+/** Latin accents, then Arabic vowel marks. NFKD also turns the hamza and madda of أ إ آ ؤ ئ into such marks. */
+const COMBINING_MARKS = /[\u0300-\u036f]|[\u0610-\u061a]|[\u064b-\u065f]|\u0670|[\u06d6-\u06ed]/g;
+/** Soft hyphen, zero-width characters, direction marks and the byte order mark. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const TATWEEL = /\u0640/g;
+const APOSTROPHES = /[‘’‚‛‹›ʼʻʾʿ`´′]/g;
+const DOUBLE_QUOTES = /[“”„‟«»″]/g;
+/** Arabic-Indic and Persian digits. In both ranges the last hexadecimal digit of the code is the value. */
+const ARABIC_SCRIPT_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+/** Letter variants that Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  œ: 'oe',
+  æ: 'ae',
+  ٱ: 'ا',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  // Darija's g, v and p are also written with the nearest letter of a standard Arabic keyboard.
+  ڭ: 'ك',
+  گ: 'ك',
+  ݣ: 'ك',
+  ک: 'ك',
+  ڤ: 'ف',
+  ڥ: 'ف',
+  پ: 'ب',
+};
+
+/** Digits that cannot be letters: a run that contains 0, 1, 4 or 6, or a price such as 25dh. */
+const ATTACHED_NUMBER = /\d*[0146]\d*|\b\d+(?=dhs?\b)/g;
+
+/** Texting and French spellings, and their equivalents in the app's Latin spelling. Applied in order. */
+const SPELLING_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
+  [/ch/g, 'sh'],
+  [/c(?=[eiy])/g, 's'],
+  [/que$|c/g, 'k'],
+  [/x/g, 'ks'],
+  [/p/g, 'b'],
+  [/v/g, 'f'],
+  [/^ou(?=[aei])/, 'w'],
+  [/5/g, 'kh'],
+  [/[78]/g, 'h'],
+  [/9/g, 'q'],
+];
+
+/**
+ * Letters that writers add, omit or exchange freely: vowels, hamza (2), ع (3), y, and w unless it starts a
+ * longer word.
+ */
+const UNSTABLE_LETTERS = /[aeiouy23]|\Bw|w$/g;
+
+/** Folds the differences that search ignores. `%`, `_` and quotes remain, so SQL `LIKE` needs them escaped. */
+export function normalizeSearchText(text: string): string {
+  const unmarkedText = text
+    // Before NFKD, which decomposes ´ into a space and an accent.
+    .replace(APOSTROPHES, "'")
+    .replace(DOUBLE_QUOTES, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(TATWEEL, '')
+    .replace(ARABIC_SCRIPT_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\s+/g, ' ')
+    .trim();
+  return Array.from(unmarkedText, (character) => BASE_LETTERS[character] ?? character).join('');
+}
+
+/**
+ * Reduces each word of Latin Darija to its consonants, so that bshhal and bch7al have the same key. A number is
+ * its own key. The result is empty when `text` has no Latin consonant and no number.
+ */
+export function createLatinSearchKey(text: string): string {
+  return (
+    normalizeSearchText(text)
+      // These two do not end a word: m'a, l-ma.
+      .replace(/'|-(?!\d+\b)/g, '')
+      .replace(ATTACHED_NUMBER, ' $& ')
+      .split(/[^a-z\d]+/)
+      .map(createWordKey)
+      .filter((key) => key !== '')
+      .join(' ')
+  );
+}
+
+function createWordKey(word: string): string {
+  if (/^\d+$/.test(word)) return word;
+
+  let spelling = word;
+  for (const [pattern, replacement] of SPELLING_REPLACEMENTS) {
+    spelling = spelling.replace(pattern, replacement);
+  }
+  const consonants = spelling.replace(UNSTABLE_LETTERS, '');
+  return consonants.replace(/(.)\1+/g, '$1');
+}
