@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import { type InferenceServer, requestJson } from '../inference/inferenceServer';
+
+export interface ChatMessage {
+  role: 'system' | 'user' | 'assistant';
+  content: string;
+}
+
+export interface ChatExample {
+  input: object;
+  output: object;
+}
+
+interface ChatRequest {
+  messages: ChatMessage[];
+  maxTokens: number;
+  temperature: number;
+  signal: AbortSignal;
+}
+
+/** The first attempt is greedy. The retry samples, so that it does not reproduce the same output. */
+export const RETRY_TEMPERATURE = 0.5;
+
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish() }),
+});
+const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
+
+/** Serializes each input as JSON, so that user text is a field value and never part of the instructions. */
+export function buildChatMessages(
+  instructions: string,
+  examples: ChatExample[],
+  input: object,
+): ChatMessage[] {
+  return [
+    { role: 'system', content: instructions },
+    ...examples.flatMap((example): ChatMessage[] => [
+      { role: 'user', content: serializeInput(example.input) },
+      { role: 'assistant', content: JSON.stringify(example.output) },
+    ]),
+    { role: 'user', content: serializeInput(input) },
+  ];
+}
+
+/** Returns the generated text, or null when it is absent or was truncated at `maxTokens`. */
+export async function requestChatText(
+  server: InferenceServer,
+  request: ChatRequest,
+  responseFormat?: object,
+): Promise<string | null> {
+  const { messages, maxTokens, temperature, signal } = request;
+  const body = {
+    model: server.model,
+    messages,
+    max_tokens: maxTokens,
+    temperature,
+    response_format: responseFormat,
+    chat_template_kwargs: { enable_thinking: false },
+  };
+  const { choices } = await requestJson(
+    server,
+    { path: '/chat/completions', body, signal },
+    completionSchema,
+  );
+  const [choice] = choices;
+  return choice.finish_reason === 'length' ? null : (choice.message.content ?? null);
+}
+
+/** Constrains generation to `schema`. Returns null when the output is truncated, not JSON or does not match it. */
+export async function requestChatJson<Output>(
+  server: InferenceServer,
+  request: ChatRequest,
+  schema: z.ZodType<Output>,
+): Promise<Output | null> {
+  const content = await requestChatText(server, request, {
+    type: 'json_schema',
+    json_schema: { name: 'output', strict: true, schema: z.toJSONSchema(schema, { io: 'input' }) },
+  });
+  if (content === null) return null;
+  try {
+    return schema.parse(JSON.parse(content));
+  } catch {
+    return null;
+  }
+}
+
+function serializeInput(input: object): string {
+  // Servers tokenize chat-template markers such as <|im_end|> as control tokens, also inside message content.
+  return JSON.stringify(input).replaceAll('<', String.raw`\u003c`);
+}

@@ -1,0 +1,86 @@
+import { isArabicLanguage, isTargetVariety, type TranslateRequest, type Translation } from '@wakha/contract';
+
+import { ApiError } from '../ApiError';
+import type { InferenceServer } from '../inference/inferenceServer';
+import { convertToAsciiDigits, hasLetters } from '../language/script';
+import { requestChatJson, RETRY_TEMPERATURE } from './chatCompletion';
+import { findGuardFailure, type GuardFailure } from './guards';
+import { createOutputSchema } from './outputSchema';
+import { buildTranslationMessages } from './translationMessages';
+import type { Translator } from './Translator';
+
+const BASE_MAX_TOKENS = 128;
+/** Covers two scripts with a tokenizer that spends a token on each Arabic letter. */
+const MAX_TOKENS_PER_SOURCE_CHARACTER = 2;
+
+/** `translation` is null when `failure` makes the output unusable, which is every kind but `dialect_drift`. */
+export type TranslationAttempt =
+  { translation: Translation; failure: GuardFailure | null } | { translation: null; failure: GuardFailure };
+
+export function createChatTranslator(server: InferenceServer): Translator {
+  return {
+    async translateText(request, signal) {
+      if (!hasLetters(request.text)) return createVerbatimTranslation(request);
+
+      const { finalAttempt } = await translateWithRetry(server, request, signal);
+      if (finalAttempt.translation) return finalAttempt.translation;
+      throw new ApiError(
+        'upstream_error',
+        `Translation failed with ${finalAttempt.failure.kind} after one retry`,
+      );
+    },
+  };
+}
+
+/** Requests a translation and retries once after a guard failure. `finalAttempt` is the one to answer with. */
+export async function translateWithRetry(
+  server: InferenceServer,
+  request: TranslateRequest,
+  signal: AbortSignal,
+): Promise<{ firstAttempt: TranslationAttempt; finalAttempt: TranslationAttempt }> {
+  const firstAttempt = await attemptTranslation(server, request, signal);
+  if (!firstAttempt.failure) return { firstAttempt, finalAttempt: firstAttempt };
+
+  const retry = attemptTranslation(server, request, signal, firstAttempt.failure);
+  if (!firstAttempt.translation) return { firstAttempt, finalAttempt: await retry };
+
+  // The first translation only drifts, so it remains the answer when the retry fails in any way.
+  const secondAttempt = await retry.catch(() => null);
+  return { firstAttempt, finalAttempt: secondAttempt?.translation ? secondAttempt : firstAttempt };
+}
+
+async function attemptTranslation(
+  server: InferenceServer,
+  request: TranslateRequest,
+  signal: AbortSignal,
+  previousFailure?: GuardFailure,
+): Promise<TranslationAttempt> {
+  const chatRequest = {
+    messages: buildTranslationMessages(request, previousFailure),
+    maxTokens: getMaxTokens(request.text),
+    temperature: previousFailure ? RETRY_TEMPERATURE : 0,
+    signal,
+  };
+  const translation = await requestChatJson(server, chatRequest, createOutputSchema(request));
+  if (!translation) return { translation: null, failure: { kind: 'invalid_output' } };
+
+  const failure = findGuardFailure(request, translation);
+  return failure && failure.kind !== 'dialect_drift'
+    ? { translation: null, failure }
+    : { translation, failure };
+}
+
+export function getMaxTokens(sourceText: string): number {
+  return BASE_MAX_TOKENS + sourceText.length * MAX_TOKENS_PER_SOURCE_CHARACTER;
+}
+
+/** Text without letters, such as a typed price, is the same in every language. */
+function createVerbatimTranslation({ text, from, to }: TranslateRequest): Translation {
+  const normalizedText = convertToAsciiDigits(text);
+  return {
+    arabic: isArabicLanguage(to) ? normalizedText : null,
+    latin: to === 'ar-gulf' ? null : normalizedText,
+    sourceTextArabic: isTargetVariety(from) ? text : null,
+    sourceTextLatin: isTargetVariety(from) ? normalizedText : null,
+  };
+}

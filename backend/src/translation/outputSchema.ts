@@ -1,0 +1,63 @@
+import { isArabicLanguage, isTargetVariety, type TranslateRequest, type Translation } from '@wakha/contract';
+import { z } from 'zod';
+
+import { hasScript } from '../language/script';
+import { replaceTextingDigits } from '../language/textingSpelling';
+
+// Servers apply `pattern` to the raw JSON string. Without this alternative a quotation mark would end the value early.
+const JSON_ESCAPE_SOURCE = String.raw`[\\]["n]`;
+
+const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => text.length > 0);
+
+// The patterns constrain generation only. The guards validate the script, also for a server that ignores `pattern`.
+/** The first letter, if any, is Arabic. Latin letters may follow, for codes and names. */
+const arabicSchema = textSchema.meta({
+  pattern: String.raw`^([ !#-@«“،؟]|${JSON_ESCAPE_SOURCE})*([ء-يپچڤڭگݣ]([^"\\\x00-\x1f]|${JSON_ESCAPE_SOURCE})*)?$`,
+});
+/** Lowercase letters, digits and punctuation. */
+const transliterationSchema = textSchema.meta({
+  pattern: `^([ !#-@_a-zà-ÿœ«»“”€£]|${JSON_ESCAPE_SOURCE})+$`,
+});
+
+/** Returns the schema of the model's output for `request`. Parsing converts that output to a `Translation`. */
+export function createOutputSchema(request: TranslateRequest): z.ZodType<Translation> {
+  const { text, to } = request;
+  if (isTargetVariety(to)) {
+    return z
+      .strictObject({ arabic: arabicSchema, latin: transliterationSchema })
+      .transform(({ arabic, latin }) => ({
+        arabic,
+        latin: normalizeTransliteration(latin, text),
+        sourceTextArabic: null,
+        sourceTextLatin: null,
+      }));
+  }
+
+  const createTargetFields = (translation: string) =>
+    isArabicLanguage(to) ? { arabic: translation, latin: null } : { arabic: null, latin: translation };
+
+  // The model generates only the script of the source that the request lacks.
+  if (hasScript(text, 'arabic')) {
+    return z
+      .strictObject({ translation: textSchema, sourceLatin: transliterationSchema })
+      .transform(({ translation, sourceLatin }) => ({
+        ...createTargetFields(translation),
+        sourceTextArabic: text,
+        sourceTextLatin: normalizeTransliteration(sourceLatin, text),
+      }));
+  }
+  return z
+    .strictObject({ translation: textSchema, sourceArabic: arabicSchema })
+    .transform(({ translation, sourceArabic }) => ({
+      ...createTargetFields(translation),
+      sourceTextArabic: sourceArabic,
+      sourceTextLatin: text,
+    }));
+}
+
+function normalizeTransliteration(transliteration: string, sourceText: string): string {
+  return replaceTextingDigits(transliteration.toLowerCase(), sourceText);
+}
