@@ -1,0 +1,30 @@
+import type { BottomSheetModalProps } from '@gorhom/bottom-sheet';
+import { useImperativeHandle, useState } from 'react';
+import type { Ref } from 'react';
+
+interface ModalMethods {
+  present: (data?: unknown) => void;
+  dismiss: () => void;
+  close: () => void;
+}
+
+type ModalProps = BottomSheetModalProps<unknown> & { ref?: Ref<ModalMethods> };
+
+/**
+ * Renders its content between `present()` and `dismiss()`. The real modal needs native layout to close, and the
+ * library's mock renders its content at all times.
+ */
+export function BottomSheetModal({ ref, children: Content, onDismiss }: ModalProps) {
+  const [presentation, setPresentation] = useState<{ data: unknown } | null>(null);
+
+  function dismiss() {
+    if (!presentation) return;
+    setPresentation(null);
+    onDismiss?.();
+  }
+
+  useImperativeHandle(ref, () => ({ present: (data) => setPresentation({ data }), dismiss, close: dismiss }));
+
+  if (!presentation) return null;
+  return typeof Content === 'function' ? <Content data={presentation.data} /> : Content;
+}
