@@ -36,12 +36,12 @@ const UNIT_DEFINITIONS: UnitDefinition[] = [
 ];
 
 const THOUSANDS_SEPARATORS: Record<UserLanguage, RegExp> = {
-  en: /,/,
+  en: /[, ]/,
   fr: /[. ]/,
   es: /[. ]/,
   de: /[.' ]/,
   nl: /[. ]/,
-  'ar-gulf': /[,،٬]/,
+  'ar-gulf': /[,،٬ ]/,
 };
 
 const THOUSAND_WORDS = ['k', 'thousand', 'mille', 'mil', 'tausend', 'duizend', 'الف', 'الفا', 'الاف'];
@@ -62,6 +62,9 @@ const SCALE_WORD = [...THOUSAND_WORDS, ...MILLION_WORDS].join('|');
 const NUMERAL = "(?<![a-z\\d.,٫/⁄:])\\d+(?:[.,،٫٬' ]\\d+)*";
 const AMOUNT = `(${NUMERAL})(?: ?(${SCALE_WORD})\\.?)?`;
 const RANGE_WORD = '[-–—]|to|or|a|ou|o|u|hasta|bis|oder|tot|of|الي|او';
+const NUMBER_WORD = 'hundred|الفين|مليونين|ميه|ميتين';
+/** Includes the one-letter prefixes that Arabic attaches to a word. */
+const WORD_START = '(?<![a-z\\u0621-\\u064a])[وب]?';
 const AND_WORD = 'and|et|y|und|en|و';
 
 /** An amount that ends where the unit begins: "2,000 ", "2 millions de ", "500 Moroccan ". */
@@ -72,13 +75,17 @@ const BETWEEN_START_PATTERN = new RegExp(
 );
 /** Text that makes the next numeral only the end of an amount, as in "2 thousand and 500". */
 const PARTIAL_AMOUNT_PREFIX_PATTERN = new RegExp(
-  `(?:(?:^|[^a-z])(?:${SCALE_WORD}|hundred|الفين|مليونين|ميه|ميتين)|tausend|duizend) ?(?:(?:${AND_WORD}) ?)?$`,
+  `(?:${WORD_START}(?:${SCALE_WORD}|${NUMBER_WORD})|tausend|duizend) ?(?:(?:${AND_WORD}) ?)?$`,
 );
+/** A count before a denomination, as in "3 100-rial coins", which otherwise reads as 3,100. */
+const DENOMINATION_COUNT_PATTERN = /\d \d+-$/;
 /** Text after the unit that extends the amount, as in "2 million francs and a half". */
 const PARTIAL_AMOUNT_SUFFIX_PATTERN = /^ (?:and a (?:half|quarter)|et demi|y medio|و ?(?:نص|ربع))/;
 
 /** Beyond this ratio the first number is more likely a quantity, as in the French "3 à 100 rials" (3 for 100). */
 const MAX_RANGE_RATIO = 5;
+/** A longer numeral is a recognition error, and loses precision as a number. */
+const MAX_NUMERAL_VALUE = 1e12;
 
 /**
  * Converts each distinct rial or franc amount in the translation of an `ar-MA` line to dirhams, in reading order.
@@ -110,7 +117,7 @@ export function findPriceHints(translation: string, userLang: UserLanguage): Pri
 /** Reads the amount, or both bounds of the range, at the end of `text`. */
 function readTrailingAmounts(text: string, userLang: UserLanguage): number[] {
   const price = matchAmount(text, PRICE_AMOUNT_PATTERN, userLang);
-  if (!price) return [];
+  if (!price || DENOMINATION_COUNT_PATTERN.test(text)) return [];
   const amount = roundToHundredths(price.value * price.scale);
 
   const rangeStart =
@@ -139,7 +146,7 @@ function matchAmount(text: string, pattern: RegExp, userLang: UserLanguage): Amo
 
   const [, numeral = '', scaleWord = ''] = match;
   const value = parseNumeral(numeral, userLang);
-  if (value === null || value === 0) return null;
+  if (value === null || value === 0 || value > MAX_NUMERAL_VALUE) return null;
   return { value, scale: getScale(scaleWord), prefix: text.slice(0, match.index) };
 }
 

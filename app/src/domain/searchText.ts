@@ -27,21 +27,22 @@ const BASE_LETTERS: Record<string, string> = {
   پ: 'ب',
 };
 
+/** Punctuation inside a word, as in m'a and l-ma, but not the hyphen of 20-30. */
+const WORD_JOINERS = /'|-(?!\d+\b)/g;
 /** Digits that cannot be letters: a run that contains 0, 1, 4 or 6, or a price such as 25dh. */
 const ATTACHED_NUMBER = /\d*[0146]\d*|\b\d+(?=dhs?\b)/g;
 
-/** Texting and French spellings, and their equivalents in the app's Latin spelling. Applied in order. */
+/** Maps the texting, French and app spellings of a consonant to one spelling. Applied in order. */
 const SPELLING_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/ch/g, 'sh'],
   [/c(?=[eiy])/g, 's'],
-  [/que$|c/g, 'k'],
+  [/[cq9]/g, 'k'],
   [/x/g, 'ks'],
   [/p/g, 'b'],
   [/v/g, 'f'],
   [/^ou(?=[aei])/, 'w'],
   [/5/g, 'kh'],
   [/[78]/g, 'h'],
-  [/9/g, 'q'],
 ];
 
 /**
@@ -49,6 +50,9 @@ const SPELLING_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
  * longer word.
  */
 const UNSTABLE_LETTERS = /[aeiouy23]|\Bw|w$/g;
+const REPEATED_CONSONANT = /([gks]h|.)\1+/g;
+/** The article in lkuntur. It stays before a single consonant, where the key would otherwise match too much. */
+const DEFINITE_ARTICLE = /^l(?=..)/;
 
 /** Folds the differences that search ignores. `%`, `_` and quotes remain, so SQL `LIKE` needs them escaped. */
 export function normalizeSearchText(text: string): string {
@@ -72,16 +76,13 @@ export function normalizeSearchText(text: string): string {
  * its own key. The result is empty when `text` has no Latin consonant and no number.
  */
 export function createLatinSearchKey(text: string): string {
-  return (
-    normalizeSearchText(text)
-      // These two do not end a word: m'a, l-ma.
-      .replace(/'|-(?!\d+\b)/g, '')
-      .replace(ATTACHED_NUMBER, ' $& ')
-      .split(/[^a-z\d]+/)
-      .map(createWordKey)
-      .filter((key) => key !== '')
-      .join(' ')
-  );
+  return normalizeSearchText(text)
+    .replace(WORD_JOINERS, '')
+    .replace(ATTACHED_NUMBER, ' $& ')
+    .split(/[^a-z\d]+/)
+    .map(createWordKey)
+    .filter((key) => key !== '')
+    .join(' ');
 }
 
 function createWordKey(word: string): string {
@@ -91,6 +92,8 @@ function createWordKey(word: string): string {
   for (const [pattern, replacement] of SPELLING_REPLACEMENTS) {
     spelling = spelling.replace(pattern, replacement);
   }
-  const consonants = spelling.replace(UNSTABLE_LETTERS, '');
-  return consonants.replace(/(.)\1+/g, '$1');
+  return spelling
+    .replace(UNSTABLE_LETTERS, '')
+    .replace(REPEATED_CONSONANT, '$1')
+    .replace(DEFINITE_ARTICLE, '');
 }
