@@ -28,6 +28,15 @@ const config: ExpoConfig = {
       CFBundleAllowMixedLocalizations: true,
       NSLocationDefaultAccuracyReduced: true,
     },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          // CA92.1 covers the app's own UserDefaults, and 1C8F.1 those of the App Group.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -64,7 +73,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: englishPrompts.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links CoreMotion, and App Store Connect rejects a build without this text.
+        motionUsagePermission: englishPrompts.ios.NSMotionUsageDescription,
       },
     ],
     [
