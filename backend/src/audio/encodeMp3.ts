@@ -1,0 +1,17 @@
+import { ApiError } from '../ApiError';
+import { runFfmpeg } from './ffmpeg';
+
+/** Encodes mono speech at a constant 32 kbit/s, from which a player computes the duration without a header. */
+export async function encodeMp3(wav: Buffer, signal: AbortSignal): Promise<Buffer> {
+  const mp3 = await runFfmpeg(
+    [
+      ...['-f', 'wav', '-i', 'pipe:0'],
+      ...['-ac', '1', '-ar', '24000', '-c:a', 'libmp3lame', '-b:a', '32k'],
+      ...['-id3v2_version', '0', '-f', 'mp3', 'pipe:1'],
+    ],
+    { input: wav, signal },
+  );
+  if (!mp3?.length)
+    throw new ApiError('upstream_error', 'The synthesis server returned no decodable WAV audio');
+  return mp3;
+}

@@ -1,0 +1,80 @@
+import { getVoiceNoteTimeoutMs, MAX_AUDIO_BYTES } from '@wakha/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { Adapters } from './adapters';
+import { createConcurrencyLimit } from './concurrencyLimit';
+import { registerConnectionDraining } from './http/connectionDraining';
+import { registerErrorHandlers } from './http/errorHandlers';
+import { createLoggerOptions, type LogStream } from './http/logging';
+import { registerRateLimits } from './http/rateLimits';
+import { registerAudioRoute } from './routes/audio';
+import { registerHealthRoute } from './routes/health';
+import { registerSynthesizeRoute } from './routes/synthesize';
+import { registerTitleRoute } from './routes/title';
+import { registerTranscribeRoute } from './routes/transcribe';
+import { registerTranslateRoute } from './routes/translate';
+import { createAudioCache } from './synthesis/audioCache';
+
+const DEFAULT_RATE_LIMIT_PER_MINUTE = 120;
+const DEFAULT_MAX_CONCURRENT_CALLS = 64;
+
+export interface ServerOptions {
+  /** Requests for each install ID. */
+  rateLimitPerMinute?: number;
+  /** Calls in progress for each adapter. */
+  maxConcurrentCalls?: number;
+  /** Proxies whose `X-Forwarded-For` header gives the client address. */
+  trustProxy?: string[];
+  /** Receives one JSON line for each log entry. Without it, nothing is logged. */
+  logStream?: LogStream;
+}
+
+/** Each adapter has its own limit, so that one stalled inference server does not block the others. */
+function limitAdapters(adapters: Adapters, maxConcurrentCalls: number): Adapters {
+  function limitCalls<Request, Result>(
+    taskName: string,
+    callAdapter: (request: Request, signal: AbortSignal) => Promise<Result>,
+  ): typeof callAdapter {
+    const runWithinLimit = createConcurrencyLimit(taskName, maxConcurrentCalls);
+    return (request, signal) => runWithinLimit(() => callAdapter(request, signal));
+  }
+
+  return {
+    transcriber: { transcribeAudio: limitCalls('transcription', adapters.transcriber.transcribeAudio) },
+    translator: { translateText: limitCalls('translation', adapters.translator.translateText) },
+    speaker: { synthesizeSpeech: limitCalls('synthesis', adapters.speaker.synthesizeSpeech) },
+    titleMaker: { generateTitle: limitCalls('title', adapters.titleMaker.generateTitle) },
+  };
+}
+
+export function createServer(adapters: Adapters, options: ServerOptions = {}): FastifyInstance {
+  const {
+    rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
+    maxConcurrentCalls = DEFAULT_MAX_CONCURRENT_CALLS,
+    trustProxy,
+    logStream,
+  } = options;
+  const server = Fastify({
+    logger: logStream && createLoggerOptions(logStream),
+    requestTimeout: getVoiceNoteTimeoutMs(MAX_AUDIO_BYTES),
+    trustProxy,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(server);
+  registerConnectionDraining(server);
+  registerHealthRoute(server);
+
+  const { transcriber, translator, speaker, titleMaker } = limitAdapters(adapters, maxConcurrentCalls);
+  const audioCache = createAudioCache();
+  server.register(async (api) => {
+    await registerRateLimits(api, rateLimitPerMinute);
+    await api.register(registerTranscribeRoute, { transcriber });
+    await api.register(registerTranslateRoute, { translator, speaker, audioCache });
+    await api.register(registerAudioRoute, { audioCache });
+    await api.register(registerSynthesizeRoute, { speaker });
+    await api.register(registerTitleRoute, { titleMaker });
+  });
+  return server;
+}
