@@ -12,11 +12,12 @@ const MIN_PHONE_DIGIT_COUNT = 6;
 
 const NUMBER_TOKEN_PATTERN = new RegExp(NUMBER_TOKEN_SOURCE, 'g');
 
-const HOUR_SOURCE = String.raw`(?<![\d.,:])(?:[01]?\d|2[0-4])(?:[.:][0-5]\d)?(?![.,]?\d)`;
+const NO_CURRENCY_SOURCE = String.raw`(?!\s*(?:\p{Sc}|dirham|dh|mad\b|euro|dollar|درهم|دراهم|ريال|جنيه|دينار|ليرة|دولار))`;
+const HOUR_SOURCE = String.raw`(?<![\d.,:])(?:[01]?\d|2[0-4])(?:[.:][0-5]\d)?(?![.,]?\d)${NO_CURRENCY_SOURCE}`;
 /** Clock times that only an adjacent word identifies: "11 pm", "14 h 30", "14.30 Uhr", "a las 18". */
 const WORDED_CLOCK_TIME_PATTERN = new RegExp(
   [
-    String.raw`${HOUR_SOURCE}\s*(?:h|heures?|uhr|uur)(?:\s*[0-5]\d)?(?![\p{L}\d])`,
+    String.raw`${HOUR_SOURCE}\s*(?:h|heures?|uhr|uur)(?:\s*[0-5]\d${NO_CURRENCY_SOURCE})?(?![\p{L}\d])`,
     String.raw`${HOUR_SOURCE}\s*(?:[ap]\.?m|o['’]clock)(?!\p{L})`,
     String.raw`(?<=\ba las |الساعة )${HOUR_SOURCE}`,
   ].join('|'),
@@ -26,17 +27,16 @@ const WORDED_CLOCK_TIME_PATTERN = new RegExp(
 const SCALE_WORDS = [
   {
     multiplier: 1e9,
-    words: 'billions?|milliards?|milliarden?|miljard|mil millones|m[ei]?lyar|مليار|مليارات|ملايير|بليون',
+    pattern:
+      /^\s*(?:billions?|milliard(?:s|en?)?|miljard|mil millones|m[ei]?lyar|مليار(?:ات)?|ملايير)(?!\p{L})/iu,
   },
   {
     multiplier: 1e6,
-    words: 'millions?|millionen|millón|millones|miljoen|m[aei]?lyo?[uo]?n|ma?la?y+[ei]+n|مليون|ملايين|ملاين',
+    pattern:
+      /^\s*(?:million(?:s|en)?|millón|millones|miljoen|m[aei]?ly[ou]+n|ma?lay+[ei]*n|مليون|ملايي?ن)(?!\p{L})/iu,
   },
-  { multiplier: 1e3, words: 'k|thousand|mille|mil|tausend|duizend|alf|a+la+f|[أا]لف|[آأا]لاف' },
-].map(({ multiplier, words }) => ({
-  multiplier,
-  pattern: new RegExp(String.raw`^\s*(?:${words})(?!\p{L})`, 'iu'),
-}));
+  { multiplier: 1e3, pattern: /^\s*(?:thousand|mille|mil|tausend|duizend|a+la*f|[آأا]لا?ف)(?!\p{L})/iu },
+];
 
 interface WrittenNumber {
   text: string;
@@ -48,11 +48,8 @@ interface WrittenNumber {
 /** Returns the amounts and phone numbers, as `sourceText` writes them, that `translatedText` lacks. */
 export function findMissingAmounts(sourceText: string, translatedText: string): string[] {
   const normalizedSource = convertToAsciiDigits(sourceText).replace(WORDED_CLOCK_TIME_PATTERN, ';');
-  const normalizedTranslation = convertToAsciiDigits(translatedText);
-  const translatedDigits = removeNonDigits(normalizedTranslation);
-  const translatedValues = new Set(
-    findNumbers(normalizedTranslation).flatMap(({ interpretations }) => interpretations.flat()),
-  );
+  const translatedDigits = removeNonDigits(convertToAsciiDigits(translatedText));
+  const translatedValues = findAmounts(translatedText);
 
   const isPreserved = ({ token, interpretations }: WrittenNumber): boolean => {
     if (token.kind === 'clockTime' || token.kind === 'date') return true;
@@ -68,18 +65,30 @@ export function findMissingAmounts(sourceText: string, translatedText: string): 
     .map(({ text }) => text);
 }
 
+/** Returns every value that a number written in digits in `text` can stand for. */
+export function findAmounts(text: string): Set<number> {
+  return new Set(
+    findNumbers(convertToAsciiDigits(text)).flatMap(({ interpretations }) => interpretations.flat()),
+  );
+}
+
 function findNumbers(text: string): WrittenNumber[] {
   return Array.from(text.matchAll(NUMBER_TOKEN_PATTERN), (match) => {
     const followingText = text.slice(match.index + match[0].length);
     const token = parseNumberToken(match[0], followingText);
-    return { text: match[0], token, interpretations: getInterpretations(token, followingText) };
+    const scale = SCALE_WORDS.find(({ pattern }) => pattern.test(followingText));
+    const scaleWord = scale?.pattern.exec(followingText)?.[0] ?? '';
+    return {
+      text: match[0] + scaleWord,
+      token,
+      interpretations: getInterpretations(token, scale?.multiplier ?? 1),
+    };
   });
 }
 
-function getInterpretations(token: NumberToken, followingText: string): number[][] {
+function getInterpretations(token: NumberToken, multiplier: number): number[][] {
   switch (token.kind) {
     case 'amount': {
-      const multiplier = SCALE_WORDS.find(({ pattern }) => pattern.test(followingText))?.multiplier ?? 1;
       const value = Number(`${token.integer}.${token.fractionDigits}`) * multiplier;
       // Rounding removes the floating-point error of a product such as 4.1 * 1e6.
       return [[multiplier === 1 ? value : Math.round(value)]];

@@ -44,12 +44,12 @@ export function buildChatMessages(
   ];
 }
 
-/** Returns the generated text, or null when it is absent or was truncated at `maxTokens`. */
+/** `isTruncated` means that generation stopped at `maxTokens`, which servers report with status 200. */
 export async function requestChatText(
   server: InferenceServer,
   request: ChatRequest,
   responseFormat?: object,
-): Promise<string | null> {
+): Promise<{ text: string; isTruncated: boolean }> {
   const { messages, maxTokens, temperature, signal } = request;
   const body = {
     model: server.model,
@@ -65,7 +65,7 @@ export async function requestChatText(
     completionSchema,
   );
   const [choice] = choices;
-  return choice.finish_reason === 'length' ? null : (choice.message.content ?? null);
+  return { text: choice.message.content ?? '', isTruncated: choice.finish_reason === 'length' };
 }
 
 /** Constrains generation to `schema`. Returns null when the output is truncated, not JSON or does not match it. */
@@ -74,13 +74,13 @@ export async function requestChatJson<Output>(
   request: ChatRequest,
   schema: z.ZodType<Output>,
 ): Promise<Output | null> {
-  const content = await requestChatText(server, request, {
+  const { text, isTruncated } = await requestChatText(server, request, {
     type: 'json_schema',
     json_schema: { name: 'output', strict: true, schema: z.toJSONSchema(schema, { io: 'input' }) },
   });
-  if (content === null) return null;
+  if (isTruncated) return null;
   try {
-    return schema.parse(JSON.parse(content));
+    return schema.parse(JSON.parse(text));
   } catch {
     return null;
   }

@@ -30,7 +30,7 @@ export function createOutputSchema(request: TranslateRequest): z.ZodType<Transla
       .strictObject({ arabic: arabicSchema, latin: transliterationSchema })
       .transform(({ arabic, latin }) => ({
         arabic,
-        latin: normalizeTransliteration(latin, text),
+        latin: normalizeTransliteration(latin, arabic),
         sourceTextArabic: null,
         sourceTextLatin: null,
       }));
@@ -58,6 +58,6 @@ export function createOutputSchema(request: TranslateRequest): z.ZodType<Transla
     }));
 }
 
-function normalizeTransliteration(transliteration: string, sourceText: string): string {
-  return replaceTextingDigits(transliteration.toLowerCase(), sourceText);
+function normalizeTransliteration(transliteration: string, arabicText: string): string {
+  return replaceTextingDigits(transliteration.toLowerCase(), arabicText);
 }

@@ -1,0 +1,101 @@
+import type { TranslateRequest, Translation } from '@wakha/contract';
+import { describe, expect, test } from 'vitest';
+
+import { findGuardFailure } from '../../src/translation/guards';
+
+function getFailureKind(request: TranslateRequest, fields: Partial<Translation>) {
+  const translation = { arabic: null, latin: null, sourceTextArabic: null, sourceTextLatin: null, ...fields };
+  return findGuardFailure(request, translation)?.kind ?? null;
+}
+
+function createEnglishRequest(text: string): TranslateRequest {
+  return { text, from: 'en', to: 'ar-MA' };
+}
+
+function createDarijaRequest(text: string): TranslateRequest {
+  return { text, from: 'ar-MA', to: 'en' };
+}
+
+describe('script', () => {
+  test.each([
+    ['Arabic letters in the transliteration', { arabic: 'الساروت', latin: 'الساروت' }],
+    ['a third script', { arabic: '钥匙', latin: 'ssarut' }],
+    ['only punctuation', { arabic: '؟', latin: '?' }],
+  ])('rejects %s', (_description, fields) => {
+    expect(getFailureKind(createEnglishRequest('The key'), fields)).toBe('wrong_script');
+  });
+
+  test('rejects an English translation that is still in Arabic', () => {
+    const fields = { latin: 'الساروت', sourceTextLatin: 'ssarut' };
+
+    expect(getFailureKind(createDarijaRequest('الساروت'), fields)).toBe('wrong_script');
+  });
+
+  test('rejects a generated Arabic source that is still in Latin letters', () => {
+    const fields = { latin: 'The key', sourceTextArabic: 'ssarut' };
+
+    expect(getFailureKind(createDarijaRequest('ssarut'), fields)).toBe('wrong_script');
+  });
+
+  test('accepts French words in Latin letters inside Arabic script', () => {
+    const fields = { arabic: 'خسرات la clim', latin: 'khesrat la clim' };
+
+    expect(getFailureKind(createEnglishRequest('The air conditioning broke'), fields)).toBeNull();
+  });
+
+  test('accepts digits as the whole translation of a number', () => {
+    expect(getFailureKind(createEnglishRequest('Fifty'), { arabic: '50', latin: '50' })).toBeNull();
+  });
+});
+
+describe('amounts', () => {
+  test('rejects an amount that changed only in the transliteration of the source', () => {
+    const fields = { latin: '70 dirhams', sourceTextLatin: '17 derhem' };
+
+    expect(getFailureKind(createDarijaRequest('70 درهم'), fields)).toBe('changed_amount');
+  });
+
+  test('rejects two scripts that disagree on an amount that the source has in words', () => {
+    const fields = { arabic: '70 درهم', latin: '17 derhem' };
+
+    expect(getFailureKind(createEnglishRequest('Seventy dirhams'), fields)).toBe('changed_amount');
+  });
+
+  test('does not take texting digits for an amount', () => {
+    const fields = { latin: 'I remember', sourceTextArabic: 'كنعقل' };
+
+    expect(getFailureKind(createDarijaRequest('kan39el'), fields)).toBeNull();
+  });
+
+  test('checks a price that is attached to its unit in texting spelling', () => {
+    const fields = { latin: 'Give me 57 dirhams', sourceTextArabic: 'عطيني 75 درهم' };
+
+    expect(getFailureKind(createDarijaRequest('3tini 75dh'), fields)).toBe('changed_amount');
+  });
+
+  test('reports a changed amount before dialect drift', () => {
+    const fields = { arabic: 'أريد 17', latin: 'urid 17' };
+
+    expect(getFailureKind(createEnglishRequest('I want 70'), fields)).toBe('changed_amount');
+  });
+});
+
+describe('dialect drift', () => {
+  test('accepts text without markers', () => {
+    expect(
+      getFailureKind(createEnglishRequest('The key'), { arabic: 'الساروت', latin: 'ssarut' }),
+    ).toBeNull();
+  });
+
+  test('accepts one Standard Arabic word among Darija markers', () => {
+    const fields = { arabic: 'هاد الساروت مهم جدا', latin: 'had ssarut muhim jiddan' };
+
+    expect(getFailureKind(createEnglishRequest('This key is very important'), fields)).toBeNull();
+  });
+
+  test('does not apply to a Standard Arabic target', () => {
+    const fields = { arabic: 'أريد المفتاح', latin: 'uridu al miftah' };
+
+    expect(getFailureKind({ text: 'I want the key', from: 'en', to: 'ar-MSA' }, fields)).toBeNull();
+  });
+});
