@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Line } from '../../domain/models';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
+import { LevelMeter } from './LevelMeter';
+
+/** The status of a line that is not ready. */
+export function LineStatusRow({ line }: { line: Line }) {
+  const { t } = useTranslation();
+
+  if (line.status === 'recording') {
+    return (
+      <View accessible aria-label={t('conversation.listening')} style={styles.meter}>
+        <LevelMeter color="accentForeground" height={40} />
+      </View>
+    );
+  }
+  if (line.errorCode) {
+    return (
+      <View accessible role="alert" aria-live="polite" style={styles.row}>
+        <Icon
+          name={line.errorCode === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+          color="errorForeground"
+        />
+        <AppText weight="semibold" color="errorForeground" style={styles.text}>
+          {t(`errors.${line.errorCode}`)}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <Spinner />
+      <AppText color="textSecondary" style={styles.text}>
+        {t(line.status === 'transcribing' ? 'conversation.transcribing' : 'conversation.translating')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { alignSelf: 'center' },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
+});

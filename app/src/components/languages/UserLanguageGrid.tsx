@@ -1,0 +1,35 @@
+import { USER_LANGUAGES } from '@wakha/contract';
+import { StyleSheet, View } from 'react-native';
+
+import { INTERFACE_LANGUAGES } from '../../constants/languages';
+import { applyUserLanguage } from '../../domain/languagePair';
+import { useRuntime, useSettings } from '../../hooks/useRuntime';
+import { AppText } from '../ui/AppText';
+import { OptionCard } from '../ui/OptionCard';
+
+export function UserLanguageGrid() {
+  const { settingsStore } = useRuntime();
+  const settings = useSettings();
+  return (
+    <View role="radiogroup" style={styles.grid}>
+      {USER_LANGUAGES.map((language) => (
+        <OptionCard
+          key={language}
+          label={INTERFACE_LANGUAGES[language].nativeName}
+          isSelected={language === settings.userLang}
+          onPress={() => settingsStore.setState(applyUserLanguage(settings, language))}
+          style={styles.option}
+        >
+          <AppText weight="semibold" isCentered>
+            {INTERFACE_LANGUAGES[language].nativeName}
+          </AppText>
+        </OptionCard>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  option: { flexGrow: 1, minWidth: '48%' },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '../ui/AppText';
+
+interface TabScreenProps {
+  title: string;
+  headerAction?: ReactNode;
+  children: ReactNode;
+}
+
+export function TabScreen({ title, headerAction, children }: TabScreenProps) {
+  return (
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <View style={styles.header}>
+        <AppText role="heading" size={28} weight="bold" style={styles.title}>
+          {title}
+        </AppText>
+        {headerAction}
+      </View>
+      {children}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { minHeight: 68, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 20 },
+  title: { flex: 1 },
+});

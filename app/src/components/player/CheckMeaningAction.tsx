@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADII } from '../../constants/theme';
+import { translateBack } from '../../domain/conversation/lineActions';
+import type { Line } from '../../domain/models';
+import { useRuntime } from '../../hooks/useRuntime';
+import { createStyleHook } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/ListRow';
+import { Spinner } from '../ui/Spinner';
+
+export function CheckMeaningAction({ line }: { line: Line }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const backTranslation = useMutation({ mutationFn: () => translateBack(runtime, line) });
+
+  if (!backTranslation.isSuccess) {
+    return (
+      <ListRow
+        icon="checkmark-done"
+        label={t('player.checkMeaning')}
+        onPress={() => backTranslation.mutate()}
+      >
+        {backTranslation.isPending && <Spinner />}
+      </ListRow>
+    );
+  }
+  return (
+    <View aria-live="polite" style={styles.result}>
+      <AppText size={12} weight="semibold" color="userForeground">
+        {t('player.translatedBack')}
+      </AppText>
+      <AppText weight="semibold" followsScript>
+        {backTranslation.data}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  result: { marginTop: 4, padding: 12, borderRadius: RADII.field, backgroundColor: colors.userSurface },
+}));

@@ -1,0 +1,53 @@
+import { useLocale } from '@react-navigation/native';
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorName, FONT_FAMILIES, type FontSize } from '../../constants/theme';
+import { addDirectionMark, getTextDirection, hasArabicLetters } from '../../domain/textDirection';
+import { useColors } from '../../hooks/useTheme';
+
+export interface AppTextProps extends TextProps {
+  size?: FontSize;
+  weight?: keyof typeof FONT_FAMILIES;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Takes the direction from the text's own script instead of from the interface language. */
+  followsScript?: boolean;
+}
+
+export function AppText({
+  size = 16,
+  weight = 'regular',
+  color = 'text',
+  isCentered = false,
+  followsScript = false,
+  style,
+  children,
+  ...props
+}: AppTextProps) {
+  const colors = useColors();
+  const locale = useLocale();
+  const text = typeof children === 'string' ? children : null;
+  const direction = followsScript && text ? getTextDirection(text) : locale.direction;
+  const isArabic = text ? hasArabicLetters(text) : direction === 'rtl';
+
+  return (
+    <Text
+      maxFontSizeMultiplier={size > 20 ? 1.4 : 2}
+      {...props}
+      style={[
+        {
+          color: colors[color],
+          fontFamily: FONT_FAMILIES[weight],
+          fontSize: size,
+          lineHeight: Math.round(size * (isArabic ? 1.6 : 1.35)),
+          direction,
+          writingDirection: direction,
+        },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    >
+      {text ? addDirectionMark(text) : children}
+    </Text>
+  );
+}

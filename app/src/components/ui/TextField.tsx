@@ -1,0 +1,48 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useLocale } from '@react-navigation/native';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { FONT_FAMILIES, RADII } from '../../constants/theme';
+import { getTextDirection } from '../../domain/textDirection';
+import { createStyleHook, useColors } from '../../hooks/useTheme';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** A sheet rises above the keyboard only for its own input component. */
+  isInSheet?: boolean;
+}
+
+export function TextField({ label, isInSheet = false, style, ...props }: TextFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const locale = useLocale();
+  const direction = props.value ? getTextDirection(props.value) : locale.direction;
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  return (
+    <Input
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[styles.input, { textAlign: direction === 'rtl' ? 'right' : 'left' }, style]}
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  input: {
+    minHeight: 48,
+    maxHeight: 120,
+    paddingHorizontal: 16,
+    paddingVertical: 11,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+  },
+}));

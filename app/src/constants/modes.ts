@@ -1,0 +1,6 @@
+export const MODE_ICONS = {
+  face: { icon: 'swap-vertical', fill: 'accent' },
+  side: { icon: 'people', fill: 'userFill' },
+  chat: { icon: 'chatbubbles', fill: 'counterpartFill' },
+  voicenote: { icon: 'recording', fill: 'voiceNoteFill' },
+} as const;

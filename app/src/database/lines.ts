@@ -1,0 +1,37 @@
+import { getLineTexts } from '../domain/lineText';
+import type { Line } from '../domain/models';
+import type { Database } from './Database';
+import { createSearchColumns, insertRow } from './statements';
+
+const LINE_COLUMNS = `id, conversationId, speaker, sourceLang, targetLang, sourceText, sourceTextArabic,
+  sourceTextLatin, sourceAudioPath, targetTextArabic, targetTextLatin, audioPath, status, errorCode, createdAt`;
+
+export async function upsertLine(database: Database, line: Line): Promise<void> {
+  const { userText, arabic, latin } = getLineTexts(line);
+  const searchColumns = createSearchColumns([line.sourceText, userText, arabic, latin], latin);
+  await insertRow(database, 'lines', { ...line, ...searchColumns }, 'update');
+}
+
+export function selectLines(database: Database, conversationId: string): Promise<Line[]> {
+  return database.getAllAsync(`SELECT ${LINE_COLUMNS} FROM lines WHERE conversationId = ? ORDER BY rowid`, [
+    conversationId,
+  ]);
+}
+
+export function selectLinesByRowId(database: Database, rowIds: number[]): Promise<Line[]> {
+  return database.getAllAsync(
+    `SELECT ${LINE_COLUMNS} FROM lines WHERE rowid IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(rowIds)],
+  );
+}
+
+export async function deleteLine(database: Database, lineId: string): Promise<void> {
+  await database.runAsync('DELETE FROM lines WHERE id = ?', [lineId]);
+}
+
+export async function failInterruptedLines(database: Database): Promise<void> {
+  await database.runAsync(
+    `UPDATE lines SET status = 'failed', errorCode = 'timeout' WHERE status NOT IN ('ready', 'failed')`,
+    [],
+  );
+}

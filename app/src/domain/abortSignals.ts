@@ -1,0 +1,18 @@
+/** React Native's `AbortSignal` has no `throwIfAborted` method. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The operation was aborted');
+}
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
+  return new Promise((resolve) => {
+    const endDelay = () => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', endDelay);
+      resolve();
+    };
+    const timer = setTimeout(endDelay, delayMs);
+    signal.addEventListener('abort', endDelay);
+  });
+}

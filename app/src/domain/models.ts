@@ -1,0 +1,60 @@
+import type { Language, TargetVariety, UserLanguage } from '@wakha/contract';
+
+export type Script = 'latin' | 'arabic';
+export type PlaybackSpeed = 1 | 0.5;
+export type ConversationMode = 'face' | 'side' | 'chat' | 'voicenote';
+export type LineSpeaker = 'user' | 'other';
+export type LineStatus = 'recording' | 'transcribing' | 'translating' | 'ready' | 'failed';
+export type LineErrorCode = 'offline' | 'timeout' | 'refused' | 'empty_audio';
+
+export interface LanguagePair {
+  userLang: UserLanguage;
+  targetVariety: TargetVariety;
+}
+
+/** Timestamps here and below are epoch milliseconds. */
+export interface Conversation extends LanguagePair {
+  id: string;
+  mode: ConversationMode;
+  title: string | null;
+  titleState: 'pending' | 'done' | 'failed';
+  startedAt: number;
+  updatedAt: number;
+  placeName: string | null;
+  lat: number | null;
+  lng: number | null;
+}
+
+export interface Line {
+  id: string;
+  conversationId: string;
+  speaker: LineSpeaker;
+  sourceLang: Language;
+  targetLang: Language;
+  /** Empty until the recording is transcribed. */
+  sourceText: string;
+  sourceTextArabic: string | null;
+  sourceTextLatin: string | null;
+  sourceAudioPath: string | null;
+  targetTextArabic: string | null;
+  targetTextLatin: string | null;
+  /** Assigned when the line becomes ready. The file is missing until its download succeeds. */
+  audioPath: string | null;
+  status: LineStatus;
+  errorCode: LineErrorCode | null;
+  createdAt: number;
+}
+
+export interface Phrase {
+  id: string;
+  sourceText: string;
+  targetTextArabic: string;
+  targetTextLatin: string | null;
+  targetLang: TargetVariety;
+  tags: string[];
+  audioPath: string;
+  createdAt: number;
+  fromLineId: string | null;
+}
+
+export type PhraseText = Pick<Phrase, 'sourceText' | 'targetTextArabic' | 'targetTextLatin' | 'targetLang'>;

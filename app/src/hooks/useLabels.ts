@@ -1,0 +1,44 @@
+import type { TargetVariety } from '@wakha/contract';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { useTranslation } from 'react-i18next';
+
+import { INTERFACE_LANGUAGES } from '../constants/languages';
+import type { Conversation, LanguagePair } from '../domain/models';
+import { BUILT_IN_TAGS } from '../domain/tags';
+import { COUNTERPART_TEXT } from '../locales/counterpart';
+import { useSettings } from './useRuntime';
+
+/** Interface text that is composed from stored values. */
+export function useLabels() {
+  const { t } = useTranslation();
+  const { userLang } = useSettings();
+  const locale = INTERFACE_LANGUAGES[userLang].dateLocale;
+
+  function getPairLabel(pair: LanguagePair): string {
+    return `${t(`languages.${pair.userLang}`)} ⇄ ${t(`languages.${pair.targetVariety}`)}`;
+  }
+
+  /** The variety's name for both people to read. */
+  function getBilingualVarietyLabel(variety: TargetVariety): string {
+    const { languageName } = COUNTERPART_TEXT[variety];
+    return userLang === 'ar-gulf' ? languageName : `${t(`languages.${variety}`)} · ${languageName}`;
+  }
+
+  function getTagLabel(tag: string): string {
+    const builtInTag = BUILT_IN_TAGS.find((candidate) => candidate === tag);
+    return builtInTag ? t(`tags.${builtInTag}`) : tag.charAt(0).toUpperCase() + tag.slice(1);
+  }
+
+  function getConversationTitle({ title, startedAt }: Conversation): string {
+    return title ?? t('history.fallbackTitle', { date: format(startedAt, 'PP', { locale }) });
+  }
+
+  function getDateLabel(timestamp: number): string {
+    if (isToday(timestamp)) return t('history.today', { time: format(timestamp, 'p', { locale }) });
+    return isYesterday(timestamp) ? t('history.yesterday') : format(timestamp, 'PP', { locale });
+  }
+
+  return { getPairLabel, getBilingualVarietyLabel, getTagLabel, getConversationTitle, getDateLabel };
+}

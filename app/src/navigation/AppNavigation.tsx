@@ -1,0 +1,73 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FONT_FAMILIES, RADII } from '../constants/theme';
+import { refreshEntitlement } from '../domain/entitlement';
+import { stopPlayback } from '../domain/playback';
+import { useAppStateListener } from '../hooks/useAppStateListener';
+import { useRuntime } from '../hooks/useRuntime';
+import { useColors, useThemeName } from '../hooks/useTheme';
+import type { IncomingShare } from '../services/useDeviceShare';
+import { RootNavigator } from './RootNavigator';
+import { navigationRef } from './routes';
+import { useShareRouting } from './useShareRouting';
+
+export function AppNavigation({ incomingShare }: { incomingShare: IncomingShare }) {
+  const runtime = useRuntime();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
+  // The layout direction is a style, not I18nManager's flag, which would need a restart to change.
+  const direction = useTranslation().i18n.dir();
+  const [isVoiceNoteReachable, setIsVoiceNoteReachable] = useState(false);
+
+  useShareRouting(incomingShare, isVoiceNoteReachable);
+  useAppStateListener((state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') refreshEntitlement(runtime);
+    if (state === 'background') stopPlayback(runtime);
+  });
+
+  function handleStateChange() {
+    stopPlayback(runtime);
+    setIsVoiceNoteReachable(navigationRef.getCurrentRoute()?.name !== 'Onboarding');
+  }
+
+  function handleReady() {
+    handleStateChange();
+    hideSplashScreen();
+  }
+
+  return (
+    <View style={[styles.root, { direction }]}>
+      <NavigationContainer
+        ref={navigationRef}
+        direction={direction}
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+        onReady={handleReady}
+        onStateChange={handleStateChange}
+      >
+        <RootNavigator />
+      </NavigationContainer>
+      <FlashMessage
+        position="top"
+        floating
+        statusBarHeight={insets.top}
+        style={styles.notice}
+        titleStyle={styles.noticeText}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  notice: { borderRadius: RADII.field },
+  noticeText: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 22, textAlign: 'center' },
+});

@@ -1,0 +1,55 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useSettings } from '../hooks/useRuntime';
+import { ChatScreen } from '../screens/Chat/ChatScreen';
+import { DataUseScreen } from '../screens/DataUse/DataUseScreen';
+import { FaceToFaceScreen } from '../screens/FaceToFace/FaceToFaceScreen';
+import { KeyboardSetupScreen } from '../screens/KeyboardSetup/KeyboardSetupScreen';
+import { LanguagesScreen } from '../screens/Languages/LanguagesScreen';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { SavedConversationScreen } from '../screens/SavedConversation/SavedConversationScreen';
+import { SideBySideScreen } from '../screens/SideBySide/SideBySideScreen';
+import { VoiceNoteScreen } from '../screens/VoiceNote/VoiceNoteScreen';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator() {
+  const { onboarded } = useSettings();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      // One provider for each screen, so that a pushed screen such as the Paywall covers an open sheet.
+      screenLayout={({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>}
+    >
+      {onboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {/* Two people grip the phone's edges in this mode, and a back swipe would end their conversation. */}
+          <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="SideBySide" component={SideBySideScreen} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
+          <Stack.Screen name="SavedConversation" component={SavedConversationScreen} />
+          <Stack.Screen
+            name="VoiceNote"
+            component={VoiceNoteScreen}
+            getId={({ params }) => JSON.stringify(params)}
+          />
+          <Stack.Screen name="Languages" component={LanguagesScreen} />
+          <Stack.Screen name="KeyboardSetup" component={KeyboardSetupScreen} />
+          <Stack.Screen name="DataUse" component={DataUseScreen} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LowUsageNotice } from '../../components/conversation/LowUsageNotice';
+import { MessageField } from '../../components/conversation/MessageField';
+import { MicrophoneButton } from '../../components/conversation/MicrophoneButton';
+import { MicrophonePrompt } from '../../components/conversation/MicrophonePrompt';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { finishRecording } from '../../domain/conversation/recording';
+import type { Session } from '../../domain/conversation/session';
+import type { LineSpeaker } from '../../domain/models';
+
+export function ChatComposer({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const [speaker, setSpeaker] = useState<LineSpeaker>('user');
+  const userLanguage = t(`languages.${session.conversation.userLang}`);
+  const variety = t(`languages.${session.conversation.targetVariety}`);
+  const language = speaker === 'user' ? userLanguage : variety;
+
+  function changeDirection(nextSpeaker: LineSpeaker) {
+    // The microphone button controls only the selected speaker's recording.
+    finishRecording(session);
+    setSpeaker(nextSpeaker);
+  }
+
+  return (
+    <>
+      <LowUsageNotice />
+      <MicrophonePrompt session={session} reader={speaker} />
+      <View style={styles.direction}>
+        <SegmentedControl
+          label={t('conversation.directionLabel')}
+          options={[
+            { value: 'user', label: t('conversation.direction', { from: userLanguage, to: variety }) },
+            { value: 'other', label: t('conversation.direction', { from: variety, to: userLanguage }) },
+          ]}
+          value={speaker}
+          onChange={changeDirection}
+        />
+      </View>
+      <MessageField
+        session={session}
+        speaker={speaker}
+        label={t('conversation.typeIn', { language })}
+        microphone={
+          <MicrophoneButton
+            session={session}
+            speaker={speaker}
+            label={t('conversation.speakLanguage', { language })}
+            isCompact
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  direction: { alignItems: 'center' },
+});

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+
+import { LevelMeter } from '../../components/conversation/LevelMeter';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Spinner } from '../../components/ui/Spinner';
+import { SPEAKER_COLORS } from '../../constants/theme';
+import { retryLine } from '../../domain/conversation/lineActions';
+import { cancelLineTask } from '../../domain/conversation/lineTask';
+import type { Session } from '../../domain/conversation/session';
+import type { Line, LineSpeaker } from '../../domain/models';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useSpeakerText } from '../../hooks/useSpeakerText';
+
+interface HalfStatusProps {
+  session: Session;
+  /** A line that is not ready. Undefined before the first line. */
+  line: Line | undefined;
+  reader: LineSpeaker;
+}
+
+export function HalfStatus({ session, line, reader }: HalfStatusProps) {
+  const text = useSpeakerText(reader, session.conversation.targetVariety);
+  const color = SPEAKER_COLORS[reader].foreground;
+  const textProps = {
+    size: useIsShortScreen() ? 16 : 20,
+    weight: 'semibold',
+    isCentered: true,
+    followsScript: true,
+  } as const;
+
+  if (!line) {
+    return (
+      <AppText {...textProps} color={color}>
+        {text.firstUse}
+      </AppText>
+    );
+  }
+
+  if (line.status === 'recording') {
+    return (
+      <View style={styles.column}>
+        <AppText {...textProps}>{text.listening}</AppText>
+        <LevelMeter color={color} height={56} />
+      </View>
+    );
+  }
+
+  const isOwnLine = line.speaker === reader;
+  const transcript = isOwnLine && line.sourceText !== '' && (
+    <AppText {...textProps} numberOfLines={line.errorCode ? 1 : 3}>
+      {line.sourceText}
+    </AppText>
+  );
+
+  if (line.errorCode) {
+    return (
+      <View style={styles.column}>
+        {transcript}
+        <AppText {...textProps} role="alert" size={16} color="errorForeground">
+          {text.errors[line.errorCode]}
+        </AppText>
+        <Button icon="refresh" label={text.retry} isCompact onPress={() => retryLine(session, line.id)} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.column}>
+      {transcript}
+      <View style={styles.progress}>
+        <Spinner color={color} />
+        <AppText weight="semibold" color={color} followsScript>
+          {isOwnLine && line.status === 'transcribing' ? text.transcribing : text.translating}
+        </AppText>
+      </View>
+      {(isOwnLine || reader === 'user') && (
+        <Button label={text.cancel} variant="outlined" isCompact onPress={() => cancelLineTask(session)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'center', gap: 8 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

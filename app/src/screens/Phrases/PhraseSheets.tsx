@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlayerSheet } from '../../components/player/PlayerSheet';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { ListRow } from '../../components/ui/ListRow';
+import { getPhraseClip } from '../../domain/audioClips';
+import { deletePhrase } from '../../domain/deletion';
+import { getPhraseTexts } from '../../domain/lineText';
+import type { Phrase } from '../../domain/models';
+import { useRuntime } from '../../hooks/useRuntime';
+import { EditTagsSheet } from './EditTagsSheet';
+
+/** A phrase's player, and the two sheets that it leads to. */
+export function PhraseSheets({ phrase, onClose }: { phrase: Phrase; onClose: () => void }) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [sheet, setSheet] = useState<'player' | 'tags' | 'delete'>('player');
+
+  if (sheet === 'tags') return <EditTagsSheet phrase={phrase} onClose={onClose} />;
+  if (sheet === 'delete') {
+    return (
+      <ConfirmSheet
+        title={t('phrases.deleteTitle')}
+        description={t('phrases.deleteDescription')}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => deletePhrase(runtime, phrase)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <PlayerSheet
+      texts={getPhraseTexts(phrase)}
+      variety={phrase.targetLang}
+      clip={getPhraseClip(phrase)}
+      firstAction={
+        <ListRow icon="pricetag-outline" label={t('phrases.editTags')} onPress={() => setSheet('tags')} />
+      }
+      lastAction={
+        <ListRow
+          icon="trash-outline"
+          label={t('common.delete')}
+          isDestructive
+          onPress={() => setSheet('delete')}
+        />
+      }
+      onClose={onClose}
+    />
+  );
+}

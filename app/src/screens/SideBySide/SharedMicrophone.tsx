@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LowUsageNotice } from '../../components/conversation/LowUsageNotice';
+import { MicrophoneButton } from '../../components/conversation/MicrophoneButton';
+import { MicrophonePrompt } from '../../components/conversation/MicrophonePrompt';
+import type { Session } from '../../domain/conversation/session';
+
+export function SharedMicrophone({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.column}>
+      <LowUsageNotice />
+      <MicrophoneButton session={session} speaker="user" label={t('conversation.speak')} />
+      <View style={styles.prompts}>
+        <MicrophonePrompt session={session} reader="user" />
+        <MicrophonePrompt session={session} reader="other" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'center', gap: 8 },
+  prompts: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,142 @@
+import {
+  type ApiErrorCode,
+  errorResponseSchema,
+  INSTALL_ID_HEADER,
+  type Language,
+  REQUEST_TIMEOUT_MS,
+  type SynthesizeRequest,
+  type TitleRequest,
+  titleResponseSchema,
+  transcribeResponseSchema,
+  type TranslateRequest,
+  translateResponseSchema,
+} from '@wakha/contract';
+import type { z } from 'zod';
+
+import type { LineErrorCode } from '../domain/models';
+
+export class BackendError extends Error {
+  constructor(
+    readonly code: ApiErrorCode | 'offline' | 'timeout' | 'invalid_response',
+    message: string,
+  ) {
+    super(message);
+    this.name = 'BackendError';
+  }
+}
+
+export function getLineErrorCode(error: unknown): LineErrorCode {
+  const code = error instanceof BackendError ? error.code : null;
+  if (code === 'offline' || code === 'timeout' || code === 'empty_audio') return code;
+  return code === 'upstream_timeout' ? 'timeout' : 'refused';
+}
+
+interface ClientOptions {
+  baseUrl: string;
+  installId: string;
+  isOnline: () => boolean;
+}
+
+interface BackendRequest<Result> {
+  path: string;
+  body?: Uint8Array<ArrayBuffer> | Record<string, unknown>;
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  readResponse: (response: Response) => Promise<Result>;
+}
+
+async function readJson<Result>(response: Response, schema: z.ZodType<Result>): Promise<Result> {
+  const body = await response.text();
+  try {
+    return schema.parse(JSON.parse(body));
+  } catch {
+    throw new BackendError('invalid_response', `Response with status ${response.status} has an invalid body`);
+  }
+}
+
+async function readAudio(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const contentType = response.headers.get('content-type') ?? '';
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // A captive portal answers every request with status 200 and an HTML page.
+  if (!contentType.startsWith('audio/') || bytes.length === 0) {
+    throw new BackendError(
+      'invalid_response',
+      `Expected audio, received ${bytes.length} bytes of "${contentType}"`,
+    );
+  }
+  return bytes;
+}
+
+function createRequestInit(installId: string, body: BackendRequest<unknown>['body']): RequestInit {
+  const headers = { [INSTALL_ID_HEADER]: installId };
+  if (!body) return { headers };
+  if (body instanceof Uint8Array) {
+    return { method: 'POST', headers: { ...headers, 'content-type': 'application/octet-stream' }, body };
+  }
+  return {
+    method: 'POST',
+    headers: { ...headers, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  };
+}
+
+async function sendRequest<Result>(options: ClientOptions, request: BackendRequest<Result>): Promise<Result> {
+  const { path, body, signal, timeoutMs = REQUEST_TIMEOUT_MS, readResponse } = request;
+  if (!options.isOnline()) throw new BackendError('offline', `No network connection for ${path}`);
+
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  signal?.addEventListener('abort', abortRequest);
+  try {
+    const requestInit = createRequestInit(options.installId, body);
+    const response = await fetch(options.baseUrl + path, { ...requestInit, signal: controller.signal });
+    if (response.ok) return await readResponse(response);
+    const { code, message } = await readJson(response, errorResponseSchema);
+    throw new BackendError(code, message);
+  } catch (error) {
+    if (error instanceof BackendError) throw error;
+    // Expo's fetch rejects with a generic error after an abort, so only the signal identifies one.
+    if (controller.signal.aborted)
+      throw new BackendError('timeout', `${path} was aborted or exceeded ${timeoutMs} ms`);
+    throw new BackendError('offline', `Transport failure for ${path}: ${String(error)}`);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+export function createBackendClient(options: ClientOptions) {
+  return {
+    transcribeAudio: (
+      audio: Uint8Array<ArrayBuffer>,
+      candidateLanguages: Language[],
+      { signal, timeoutMs }: { signal: AbortSignal; timeoutMs: number },
+    ) =>
+      sendRequest(options, {
+        path: `/transcribe?candidateLanguages=${candidateLanguages.join()}`,
+        body: audio,
+        signal,
+        timeoutMs,
+        readResponse: (response) => readJson(response, transcribeResponseSchema),
+      }),
+    translateText: (body: TranslateRequest, signal?: AbortSignal) =>
+      sendRequest(options, {
+        path: '/translate',
+        body,
+        signal,
+        readResponse: (response) => readJson(response, translateResponseSchema),
+      }),
+    generateTitle: (body: TitleRequest) =>
+      sendRequest(options, {
+        path: '/title',
+        body,
+        readResponse: (response) => readJson(response, titleResponseSchema),
+      }),
+    downloadAudio: (audioUrl: string) => sendRequest(options, { path: audioUrl, readResponse: readAudio }),
+    synthesizeSpeech: (body: SynthesizeRequest) =>
+      sendRequest(options, { path: '/synthesize', body, readResponse: readAudio }),
+  };
+}
+
+export type BackendClient = ReturnType<typeof createBackendClient>;

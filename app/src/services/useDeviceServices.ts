@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useAudioRecorder } from 'expo-audio';
+import { setStringAsync } from 'expo-clipboard';
+import { addNetworkStateListener } from 'expo-network';
+import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { useState } from 'react';
+import { Share } from 'react-native';
+
+import { deviceAudioFiles } from './audio/deviceAudioFiles';
+import { devicePlayer } from './audio/devicePlayer';
+import { createDeviceRecorder, RECORDING_OPTIONS } from './audio/deviceRecorder';
+import { deviceLocation } from './deviceLocation';
+import { deviceSystem } from './deviceSystem';
+import { deviceKeyboardStorage } from './keyboard/deviceKeyboardStorage';
+import type { Services } from './Services';
+
+/** Uses the listener's last value, because a network state query can take 5 s on iOS. */
+function createNetworkMonitor(): Services['network'] {
+  let isConnected = true;
+  addNetworkStateListener((state) => {
+    isConnected = state.isConnected ?? true;
+  });
+  return { isOnline: () => isConnected };
+}
+
+/** The services that need no configuration. A hook, because expo-audio creates recorders only through one. */
+export function useDeviceServices(): Omit<Services, 'urls' | 'billing'> {
+  const audioRecorder = useAudioRecorder(RECORDING_OPTIONS);
+  const [network] = useState(createNetworkMonitor);
+
+  return {
+    openDatabase: () => openDatabaseAsync('wakha.db'),
+    keyValueStorage: AsyncStorage,
+    audioFiles: deviceAudioFiles,
+    recorder: createDeviceRecorder(audioRecorder),
+    player: devicePlayer,
+    network,
+    location: deviceLocation,
+    sharing: {
+      copyText: setStringAsync,
+      shareText: (message) => Share.share({ message }),
+      shareAudio: (uri) => shareAsync(uri, { mimeType: 'audio/mpeg', UTI: 'public.mp3' }),
+    },
+    keyboardStorage: deviceKeyboardStorage,
+    system: deviceSystem,
+  };
+}
