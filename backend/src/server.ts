@@ -5,7 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Adapters } from './adapters';
 import { createConcurrencyLimit } from './concurrencyLimit';
 import { registerConnectionDraining } from './http/connectionDraining';
-import { registerErrorHandlers } from './http/errorHandlers';
+import { handleError, handleUnknownRoute } from './http/errorHandlers';
 import { createLoggerOptions, type LogStream } from './http/logging';
 import { registerRateLimits } from './http/rateLimits';
 import { registerAudioRoute } from './routes/audio';
@@ -59,10 +59,14 @@ export function createServer(adapters: Adapters, options: ServerOptions = {}): F
     logger: logStream && createLoggerOptions(logStream),
     requestTimeout: getVoiceNoteTimeoutMs(MAX_AUDIO_BYTES),
     trustProxy,
+    frameworkErrors: handleError,
+    // Fastify's own 503 body is not `{code, message}`, so a request that arrives during shutdown is served.
+    return503OnClosing: false,
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
-  registerErrorHandlers(server);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
   registerConnectionDraining(server);
   registerHealthRoute(server);
 

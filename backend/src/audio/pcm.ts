@@ -3,7 +3,7 @@ export const SAMPLE_RATE = 16_000;
 export const BYTES_PER_SAMPLE = 2;
 export const BYTES_PER_SECOND = SAMPLE_RATE * BYTES_PER_SAMPLE;
 
-const WAV_HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
 
 export function getDurationSeconds(pcm: Buffer): number {
   return pcm.length / BYTES_PER_SECOND;

@@ -1,5 +1,5 @@
 import type { ApiErrorCode, ErrorResponse } from '@wakha/contract';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../ApiError';
 
@@ -27,18 +27,16 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError('internal_error', 'Unexpected exception');
 }
 
-export function registerErrorHandlers(server: FastifyInstance): void {
-  server.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'No route matches the method and path');
-  });
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message } = convertToApiError(error);
+  const status = STATUS_BY_ERROR_CODE[code];
+  request.log[status >= 500 ? 'error' : 'info']({ err: error }, 'Request failed');
 
-  server.setErrorHandler((error: FastifyError, request, reply) => {
-    const { code, message } = convertToApiError(error);
-    const status = STATUS_BY_ERROR_CODE[code];
-    request.log[status >= 500 ? 'error' : 'info']({ err: error }, 'Request failed');
+  // Node discards an unread body, but a partly read one would block the connection.
+  if (request.raw.readableDidRead && !request.raw.complete) reply.header('connection', 'close');
+  reply.status(status).send({ code, message } satisfies ErrorResponse);
+}
 
-    // Node discards an unread body, but a partly read one would block the connection.
-    if (request.raw.readableDidRead && !request.raw.complete) reply.header('connection', 'close');
-    return reply.status(status).send({ code, message } satisfies ErrorResponse);
-  });
+export function handleUnknownRoute(): never {
+  throw new ApiError('not_found', 'No route matches the method and path');
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
 import { MAX_AUDIO_BYTES } from '@wakha/contract';
 
@@ -28,12 +30,15 @@ async function* readWithinSizeLimit(body: AsyncIterable<Buffer>): AsyncGenerator
  * keeps slow uploads out of memory.
  */
 export async function processUpload<Result>(
-  body: AsyncIterable<Buffer>,
+  body: Readable,
+  signal: AbortSignal,
   processFile: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
   const filePath = join(tmpdir(), `wakha-upload-${randomUUID()}`);
+  const writeChunks = (chunks: AsyncIterable<Buffer>) =>
+    writeFile(filePath, chunks, { flag: 'wx', mode: 0o600 });
   try {
-    await writeFile(filePath, readWithinSizeLimit(body), { flag: 'wx', mode: 0o600 });
+    await pipeline(body, readWithinSizeLimit, writeChunks, { signal });
     return await processFile(filePath);
   } finally {
     await rm(filePath, { force: true });

@@ -37,7 +37,7 @@ export const registerTranscribeRoute: FastifyPluginCallbackZod<{ transcriber: Tr
     assertUploadSize(byteCount);
 
     function transcribeUpload(signal: AbortSignal) {
-      return processUpload(request.raw, (audioPath) =>
+      return processUpload(request.raw, signal, (audioPath) =>
         transcriber.transcribeAudio({ audioPath, candidateLanguages }, signal),
       );
     }
