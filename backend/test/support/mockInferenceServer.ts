@@ -43,7 +43,6 @@ async function readBody(request: IncomingMessage): Promise<Record<string, unknow
   if (!contentType.startsWith('multipart/')) return z.looseObject({}).parse(await content.json());
 
   const fields: Record<string, unknown> = {};
-  // eslint-disable-next-line @typescript-eslint/no-deprecated -- Deprecated only for untrusted input.
   for (const [name, value] of await content.formData()) {
     fields[name] = typeof value === 'string' ? value : Buffer.from(await value.arrayBuffer());
   }

@@ -1,0 +1,70 @@
+import { execa } from 'execa';
+import { expect, test } from 'vitest';
+
+import { encodeWav } from '../../src/audio/pcm';
+import { spellNumbersInDarija } from '../../src/language/darijaNumerals';
+import { ENGLISH_TEXT, readError, startTestBackend, SYNTHESIZE_REQUEST } from '../support/testBackend';
+
+const SYNTHESIS_OPTIONS = JSON.stringify({ 'ar-MA': { voice: 'moroccan-voice', language: 'Arabic' } });
+
+test('returns mono MP3 at 32 kbit/s', async () => {
+  const backend = await startTestBackend();
+
+  const response = await backend.sendJson('/synthesize', SYNTHESIZE_REQUEST);
+
+  const input = Buffer.from(await response.arrayBuffer());
+  const { stdout } = await execa('ffprobe', ['-show_streams', '-of', 'json', 'pipe:0'], { input });
+  expect(JSON.parse(stdout)).toMatchObject({
+    streams: [{ codec_name: 'mp3', channels: 1, bit_rate: '32000' }],
+  });
+});
+
+test('sends only the common fields for a language without options', async () => {
+  const backend = await startTestBackend({}, { SYNTHESIS_OPTIONS });
+
+  await backend.sendJson('/synthesize', SYNTHESIZE_REQUEST);
+
+  expect(backend.synthesisServer.requests[0]?.path).toBe('/v1/audio/speech');
+  expect(backend.synthesisServer.requests[0]?.body).toEqual({
+    model: 'speech-model',
+    input: ENGLISH_TEXT,
+    voice: 'default-voice',
+    response_format: 'wav',
+  });
+});
+
+test('adds the SYNTHESIS_OPTIONS of the requested language', async () => {
+  const backend = await startTestBackend({}, { SYNTHESIS_OPTIONS });
+
+  await backend.sendJson('/synthesize', { text: 'واخا', lang: 'ar-MA' });
+
+  expect(backend.synthesisServer.requests[0]?.body).toMatchObject({
+    voice: 'moroccan-voice',
+    language: 'Arabic',
+  });
+});
+
+test('spells digits as Darija words for ar-MA', async () => {
+  const backend = await startTestBackend();
+
+  await backend.sendJson('/synthesize', { text: '70 درهم', lang: 'ar-MA' });
+
+  expect(backend.synthesisServer.requests[0]?.body.input).toBe(spellNumbersInDarija('70 درهم'));
+});
+
+test('keeps digits for another variety', async () => {
+  const backend = await startTestBackend();
+
+  await backend.sendJson('/synthesize', { text: '70 جنيه', lang: 'ar-EG' });
+
+  expect(backend.synthesisServer.requests[0]?.body.input).toBe('70 جنيه');
+});
+
+test('reports a WAV without samples as upstream_error', async () => {
+  const backend = await startTestBackend();
+  backend.synthesisServer.setHandler(() => ({ body: encodeWav(Buffer.alloc(0)) }));
+
+  const response = await backend.sendJson('/synthesize', SYNTHESIZE_REQUEST);
+
+  expect(await readError(response)).toEqual({ status: 502, code: 'upstream_error' });
+});
