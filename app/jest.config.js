@@ -15,6 +15,9 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+  // The first test of a file also waits for Babel to transform the modules that React Native loads lazily.
+  testTimeout: 120_000,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [
