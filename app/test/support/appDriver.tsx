@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { AppStateStatus } from 'react-native';
 
 import { App } from '../../src/App';
 import type { IncomingShare } from '../../src/services/useDeviceShare';
+import { emitAppState } from './appStateMock';
 import type { TestDevice } from './testDevice';
 
 /** Covers a search debounce, an entrance animation and a chain of requests with no delay. */
@@ -21,6 +23,11 @@ export async function settleApp(): Promise<void> {
 
 export async function launchApp(device: TestDevice, incomingShare = NO_SHARE): Promise<void> {
   render(<App services={device.services} incomingShare={incomingShare} />);
+  await settleApp();
+}
+
+export async function changeAppState(state: AppStateStatus): Promise<void> {
+  act(() => emitAppState(state));
   await settleApp();
 }
 

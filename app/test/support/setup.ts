@@ -1,7 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { addAppStateListener } from './appStateMock';
 import { resetAudioState } from './expoAudioMock';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -20,6 +22,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+AppState.addEventListener = addAppStateListener;
+
+// Importing moti reads React Native's deprecated SafeAreaView, which the app never renders.
+const logWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  if (!String(values[0]).startsWith('SafeAreaView has been deprecated')) logWarning(...values);
+};
 
 setUpTests();
 beforeEach(resetAudioState);
