@@ -3,7 +3,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import type { Environment } from '../src/config';
 import { SPEECH_WAV } from './support/audioSamples';
-import { createClient, startInferenceServers, SYNTHESIZE_REQUEST } from './support/testBackend';
+import { withholdResponse } from './support/mockInferenceServer';
+import { createClient, DARIJA_TEXT, startInferenceServers, SYNTHESIZE_REQUEST } from './support/testBackend';
 
 function startBackendProcess(environment: Environment) {
   const subprocess = execa(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
@@ -19,7 +20,11 @@ function startBackendProcess(environment: Environment) {
     await expect.poll(() => output).toMatch(pattern);
     return String(pattern.exec(output));
   }
-  return { subprocess, waitForOutput };
+
+  async function connectClient() {
+    return createClient(await waitForOutput(/http:\/\/127\.0\.0\.1:\d+/));
+  }
+  return { subprocess, waitForOutput, connectClient };
 }
 
 test('exits with status 1 and names a missing variable', async () => {
@@ -33,8 +38,8 @@ test('exits with status 1 and names a missing variable', async () => {
 
 test('completes a request in progress after SIGTERM and exits with status 0', async () => {
   const { servers, environment } = await startInferenceServers();
-  const { subprocess, waitForOutput } = startBackendProcess(environment);
-  const client = createClient(await waitForOutput(/http:\/\/127\.0\.0\.1:\d+/));
+  const { subprocess, waitForOutput, connectClient } = startBackendProcess(environment);
+  const client = await connectClient();
   servers.synthesisServer.setHandler(async () => {
     subprocess.kill('SIGTERM');
     await waitForOutput(/Shutting down/);
@@ -45,4 +50,17 @@ test('completes a request in progress after SIGTERM and exits with status 0', as
 
   expect(response.status).toBe(200);
   expect((await subprocess).exitCode).toBe(0);
+});
+
+test('keeps serving after a synthesis that fails once /translate has answered', async () => {
+  const { servers, environment } = await startInferenceServers();
+  const { waitForOutput, connectClient } = startBackendProcess(environment);
+  const client = await connectClient();
+  servers.synthesisServer.setHandler(withholdResponse);
+  await client.translateText();
+
+  await servers.synthesisServer.close();
+  await waitForOutput(/Background synthesis failed/);
+
+  expect(await client.translateText()).toMatchObject(DARIJA_TEXT);
 });

@@ -13,24 +13,40 @@ import {
 } from './support/testBackend';
 
 interface Endpoint {
-  path: string;
-  serverName: 'arabicServer' | 'translationServer' | 'synthesisServer';
-  /** Omitted for an audio upload. */
-  body?: object;
+  name: string;
+  serverName: 'whisperServer' | 'arabicServer' | 'translationServer' | 'synthesisServer';
+  callEndpoint: (backend: TestBackend, signal?: AbortSignal) => Promise<Response>;
 }
 
 const ENDPOINTS: Endpoint[] = [
-  { path: '/transcribe', serverName: 'arabicServer' },
-  { path: '/translate', serverName: 'translationServer', body: TRANSLATE_REQUEST },
-  { path: '/synthesize', serverName: 'synthesisServer', body: SYNTHESIZE_REQUEST },
-  { path: '/title', serverName: 'translationServer', body: TITLE_REQUEST },
+  {
+    name: '/transcribe',
+    serverName: 'arabicServer',
+    callEndpoint: (backend, signal) => backend.uploadAudio('ar-MA', { signal }),
+  },
+  {
+    name: '/transcribe with detection',
+    serverName: 'whisperServer',
+    callEndpoint: (backend, signal) => backend.uploadAudio('ar-MA,en', { signal }),
+  },
+  {
+    name: '/translate',
+    serverName: 'translationServer',
+    callEndpoint: (backend, signal) => backend.sendJson('/translate', TRANSLATE_REQUEST, { signal }),
+  },
+  {
+    name: '/synthesize',
+    serverName: 'synthesisServer',
+    callEndpoint: (backend, signal) => backend.sendJson('/synthesize', SYNTHESIZE_REQUEST, { signal }),
+  },
+  {
+    name: '/title',
+    serverName: 'translationServer',
+    callEndpoint: (backend, signal) => backend.sendJson('/title', TITLE_REQUEST, { signal }),
+  },
 ];
 
-describe.each(ENDPOINTS)('$path', ({ path, serverName, body }) => {
-  function callEndpoint(backend: TestBackend, signal?: AbortSignal): Promise<Response> {
-    return body ? backend.sendJson(path, body, { signal }) : backend.uploadAudio('ar-MA', { signal });
-  }
-
+describe.each(ENDPOINTS)('$name', ({ serverName, callEndpoint }) => {
   /** Resolves once the request is waiting for the inference server, with a function that disconnects its client. */
   async function startStalledRequest(backend: TestBackend) {
     const inferenceServer = backend[serverName];
