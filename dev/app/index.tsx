@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/preview.css';
 
 import { App } from '@wakha/app/src/App';
 import type { Services } from '@wakha/app/src/services/Services';

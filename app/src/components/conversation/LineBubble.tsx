@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RADII, SPEAKER_COLORS } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPEAKER_COLORS } from '../../constants/theme';
 import { getLineClip } from '../../domain/audioClips';
 import { getDisplayTexts, getLineTexts } from '../../domain/lineText';
 import type { ConversationMode, Line } from '../../domain/models';
@@ -13,6 +13,9 @@ import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { LineStatusRow } from './LineStatusRow';
 import { PriceHints } from './PriceHints';
+
+const LONG_TEXT_LENGTH = 160;
+const SOURCE_ROW_COUNT = 4;
 
 interface LineBubbleProps {
   line: Line;
@@ -27,14 +30,21 @@ export function LineBubble({ line, mode, onOpenPlayer, children }: LineBubblePro
   const styles = useStyles();
   const { script } = useScript(line.id);
   const { source, translation } = getDisplayTexts(getLineTexts(line), script);
+  const isLong = translation.length > LONG_TEXT_LENGTH;
   const isSpeakerKnown = mode !== 'side' || line.sourceText !== '';
+  // A long source would push the translation out of view. The player shows all of it.
+  const isSourceShortened = line.status === 'ready' && mode !== 'voicenote';
 
   const sourceSection = source !== '' && (
     <View style={styles.source}>
       <AppText size={12} weight="semibold" color={SPEAKER_COLORS[line.speaker].foreground}>
         {t(`languages.${line.sourceLang}`)}
       </AppText>
-      <AppText color="textSecondary" followsScript>
+      <AppText
+        color="textSecondary"
+        numberOfLines={isSourceShortened ? SOURCE_ROW_COUNT : undefined}
+        followsScript
+      >
         {source}
       </AppText>
     </View>
@@ -51,23 +61,23 @@ export function LineBubble({ line, mode, onOpenPlayer, children }: LineBubblePro
     >
       {line.status === 'ready' ? (
         <>
-          <View style={styles.readyRow}>
-            <Touchable
-              accessibilityHint={t('player.open')}
-              onPress={() => onOpenPlayer(line)}
-              style={styles.texts}
-            >
+          <View style={styles.readyContent}>
+            <Touchable accessibilityHint={t('player.open')} onPress={() => onOpenPlayer(line)}>
               {sourceSection}
-              <AppText size={20} weight="semibold" followsScript>
-                {translation}
-              </AppText>
+              <View style={isLong ? styles.longTranslation : styles.translation}>
+                <AppText size={isLong ? 16 : 20} weight="semibold" followsScript>
+                  {translation}
+                </AppText>
+              </View>
             </Touchable>
-            <PlayButton
-              clip={getLineClip(line)}
-              icon="volume-high"
-              variant="raised"
-              label={t('player.replay')}
-            />
+            <View style={styles.playButton}>
+              <PlayButton
+                clip={getLineClip(line)}
+                icon="volume-high"
+                variant="raised"
+                label={t('player.replay')}
+              />
+            </View>
           </View>
           <PriceHints line={line} />
         </>
@@ -96,6 +106,9 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  readyRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  texts: { flex: 1, paddingBottom: 4 },
+  readyContent: { alignSelf: 'stretch' },
+  translation: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginEnd: MIN_TOUCH_SIZE + 8 },
+  longTranslation: { marginBottom: MIN_TOUCH_SIZE },
+  // Overlaid, because a screen reader cannot reach a button that is nested in another.
+  playButton: { position: 'absolute', end: 0, bottom: 0 },
 }));

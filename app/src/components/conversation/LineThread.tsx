@@ -1,12 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { ConversationMode, Line } from '../../domain/models';
+import { useAutoScroll } from '../../hooks/useAutoScroll';
 import { CardList } from '../layout/CardList';
 import { LinePlayerSheet } from '../player/LinePlayerSheet';
 import { LineBubble } from './LineBubble';
-
-/** The list follows new lines while its end is within this fraction of a viewport. */
-const FOLLOW_THRESHOLD = 0.25;
 
 interface LineThreadProps {
   lines: Line[];
@@ -18,14 +16,17 @@ interface LineThreadProps {
 
 export function LineThread({ lines, mode, followsNewLines, header, renderActions }: LineThreadProps) {
   const [playerLine, setPlayerLine] = useState<Line | null>(null);
+  const autoScrollProps = useAutoScroll<Line>(followsNewLines);
   return (
     <>
       <CardList
+        {...autoScrollProps}
         data={lines}
         keyExtractor={(line) => line.id}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{
-          autoscrollToBottomThreshold: followsNewLines ? FOLLOW_THRESHOLD : undefined,
+          disabled: true,
+          startRenderingFromBottom: followsNewLines && mode === 'chat',
         }}
         renderItem={({ item: line }) => (
           <LineBubble line={line} mode={mode} onOpenPlayer={setPlayerLine}>

@@ -25,7 +25,7 @@ export function MicrophonePrompt({ session, reader }: { session: Session; reader
   const prompt = useStore(session.store, (state) => selectPrompt(state, reader, mode));
   const isHint = useStore(session.store, (state) => state.hint?.type === prompt);
 
-  if (isDenied && reader === 'user') return <MicrophoneDeniedLink />;
+  if (isDenied && (reader === 'user' || mode === 'chat')) return <MicrophoneDeniedLink />;
   // Chat's composer has room only for a problem.
   if (mode === 'chat' && !isHint) return null;
   return (

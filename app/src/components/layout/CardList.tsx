@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 function RowSeparator() {
@@ -6,7 +7,7 @@ function RowSeparator() {
 }
 
 /** A virtualized list with the app's margins. New rows at the top come into view unless a prop says otherwise. */
-export function CardList<Item>(props: FlashListProps<Item>) {
+export function CardList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
       keyboardDismissMode="on-drag"

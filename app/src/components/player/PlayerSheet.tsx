@@ -1,7 +1,7 @@
 import type { TargetVariety } from '@wakha/contract';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AudioClip } from '../../domain/audioClips';
 import { type BilingualText, getDisplayTexts, getOtherScript, getVarietyText } from '../../domain/lineText';
@@ -14,7 +14,9 @@ import { showErrorNotice, showSuccessNotice } from '../ui/notices';
 import { Sheet } from '../ui/Sheet';
 import { PlayerControls } from './PlayerControls';
 
-const LONG_TEXT_LENGTH = 60;
+const SHORT_TEXT_LENGTH = 60;
+/** A longer text goes under the controls, which it would otherwise push out of view. */
+const LONG_TEXT_LENGTH = 160;
 
 interface PlayerSheetProps {
   texts: BilingualText;
@@ -32,6 +34,7 @@ export function PlayerSheet({ texts, variety, clip, firstAction, lastAction, onC
   const { sharing } = runtime.services;
   const { script, switchScript } = useScript(clip.id);
   const { source, translation } = getDisplayTexts(texts, script);
+  const isLong = translation.length > LONG_TEXT_LENGTH;
 
   useEffect(
     () => () => {
@@ -48,22 +51,26 @@ export function PlayerSheet({ texts, variety, clip, firstAction, lastAction, onC
     sharing.shareText(getVarietyText(texts, script)).catch(showErrorNotice);
   }
 
+  const textSection = (
+    <View style={isLong && styles.longTexts}>
+      <AppText color="textSecondary" isCentered={!isLong} followsScript>
+        {source}
+      </AppText>
+      <AppText
+        size={translation.length > SHORT_TEXT_LENGTH ? 16 : 28}
+        weight="bold"
+        selectable
+        isCentered={!isLong}
+        followsScript
+      >
+        {translation}
+      </AppText>
+    </View>
+  );
+
   return (
     <Sheet title={t('player.title')} onClose={onClose}>
-      <View>
-        <AppText color="textSecondary" numberOfLines={3} isCentered followsScript>
-          {source}
-        </AppText>
-        <AppText
-          size={translation.length > LONG_TEXT_LENGTH ? 16 : 28}
-          weight="bold"
-          selectable
-          isCentered
-          followsScript
-        >
-          {translation}
-        </AppText>
-      </View>
+      {!isLong && textSection}
       <PlayerControls clip={clip} />
       <View>
         {firstAction}
@@ -81,6 +88,11 @@ export function PlayerSheet({ texts, variety, clip, firstAction, lastAction, onC
         />
         {lastAction}
       </View>
+      {isLong && textSection}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  longTexts: { gap: 12 },
+});

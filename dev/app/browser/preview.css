@@ -1,0 +1,19 @@
+/* Gives the browser preview a phone's width and text fields. Phones ignore this file. */
+body {
+  background: #3c4043;
+}
+
+#root {
+  max-width: 430px;
+  margin: auto;
+  overflow: hidden;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
