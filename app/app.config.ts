@@ -64,8 +64,6 @@ const config: ExpoConfig = {
       },
     ],
     'expo-iap',
-    // Right-to-left layout is enabled by default. Leave `supportsRTL` and `forcesRTL` unset: with either, the
-    // module overwrites at each launch the direction that the app stored through I18nManager.
     'expo-localization',
     [
       'expo-location',

@@ -6,11 +6,13 @@ import type { Services } from '@wakha/app/src/services/Services';
 import { useDeviceServices } from '@wakha/app/src/services/useDeviceServices';
 import { useDeviceShare } from '@wakha/app/src/services/useDeviceShare';
 import { registerRootComponent } from 'expo';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { BACKEND_URL } from './backendControls';
+import { BrowserRoot } from './browser/BrowserRoot';
 import { addBrowserStandIns } from './browser/browserStandIns';
+import { polyfillTextInputState } from './browser/textInputState';
 import { createFakeBilling } from './fakeBilling';
 import { DevMenu } from './menu/DevMenu';
 import { billingControlStore } from './menu/billingControlStore';
@@ -21,20 +23,23 @@ const urls = {
   privacy: 'https://example.com/privacy',
 };
 const billing = createFakeBilling(billingControlStore);
+const isBrowser = Platform.OS === 'web';
+const Root = isBrowser ? BrowserRoot : Fragment;
+if (isBrowser) polyfillTextInputState();
 
 function DevApp() {
   const phoneServices: Services = { ...useDeviceServices(), urls, billing };
-  const services = Platform.OS === 'web' ? addBrowserStandIns(phoneServices) : phoneServices;
+  const services = isBrowser ? addBrowserStandIns(phoneServices) : phoneServices;
 
   const deviceShare = useDeviceShare();
   const [fileUris, setFileUris] = useState<string[]>();
   const incomingShare = fileUris ? { fileUris, clearShare: () => setFileUris(undefined) } : deviceShare;
 
   return (
-    <>
+    <Root>
       <App services={services} incomingShare={incomingShare} />
       <DevMenu services={services} onShareFile={(uri) => setFileUris([uri])} />
-    </>
+    </Root>
   );
 }
 

@@ -71,7 +71,10 @@ export interface PlaybackProgress {
 }
 
 export interface Player {
-  /** Resolves when the file ends or `signal` aborts. Rejects when the file cannot be played. */
+  /**
+   * Resolves when the file ends or `signal` aborts. Rejects when the file cannot be played, and with
+   * `PlaybackInterruptedError` after a system pause or in the background.
+   */
   playFile: (
     uri: string,
     options: { speed: PlaybackSpeed; signal: AbortSignal; onProgress: (progress: PlaybackProgress) => void },

@@ -1,4 +1,4 @@
-/* Gives the browser preview a phone's width and text fields. Phones ignore this file. */
+/* Gives the browser preview a phone's width, text fields and switches. Phones ignore this file. */
 body {
   background: #3c4043;
 }
@@ -16,4 +16,8 @@ textarea {
 
 textarea {
   field-sizing: content;
+}
+
+div:has(+ input[role='switch']) {
+  background: white !important;
 }

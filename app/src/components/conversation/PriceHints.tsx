@@ -9,12 +9,15 @@ import { createStyleHook } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
+export function getLinePriceHints(line: Line) {
+  if (line.sourceLang !== 'ar-MA' || isTargetVariety(line.targetLang)) return [];
+  return findPriceHints(getLineTexts(line).userText, line.targetLang);
+}
+
 export function PriceHints({ line }: { line: Line }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (line.sourceLang !== 'ar-MA' || isTargetVariety(line.targetLang)) return null;
-
-  return findPriceHints(getLineTexts(line).userText, line.targetLang).map((hint, index) => (
+  return getLinePriceHints(line).map((hint, index) => (
     <View key={index} style={styles.hint}>
       <Icon name="cash-outline" size={20} color="counterpartForeground" />
       <View style={styles.text}>

@@ -31,5 +31,5 @@ export function UserLanguageGrid() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  option: { flexGrow: 1, minWidth: '48%' },
+  option: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 8 },
 });

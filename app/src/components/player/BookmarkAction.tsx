@@ -10,7 +10,6 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { TagPicker } from '../phrases/TagPicker';
 import { ListRow } from '../ui/ListRow';
 import { showErrorNotice } from '../ui/notices';
-import { Spinner } from '../ui/Spinner';
 
 export function BookmarkAction({ line }: { line: Line }) {
   const { t } = useTranslation();
@@ -22,9 +21,12 @@ export function BookmarkAction({ line }: { line: Line }) {
 
   if (!phrase) {
     return (
-      <ListRow icon="bookmark-outline" label={t('player.bookmark')} onPress={() => bookmark.mutate()}>
-        {bookmark.isPending && <Spinner />}
-      </ListRow>
+      <ListRow
+        icon="bookmark-outline"
+        label={t('player.bookmark')}
+        onPress={() => bookmark.mutate()}
+        isLoading={bookmark.isPending}
+      />
     );
   }
   return (

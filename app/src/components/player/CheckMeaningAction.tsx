@@ -9,7 +9,6 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
-import { Spinner } from '../ui/Spinner';
 
 export function CheckMeaningAction({ line }: { line: Line }) {
   const { t } = useTranslation();
@@ -23,9 +22,8 @@ export function CheckMeaningAction({ line }: { line: Line }) {
         icon="checkmark-done"
         label={t('player.checkMeaning')}
         onPress={() => backTranslation.mutate()}
-      >
-        {backTranslation.isPending && <Spinner />}
-      </ListRow>
+        isLoading={backTranslation.isPending}
+      />
     );
   }
   return (

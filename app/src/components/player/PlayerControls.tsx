@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { AudioClip } from '../../domain/audioClips';
 import type { PlaybackSpeed } from '../../domain/models';
 import { playClip, stopPlayback } from '../../domain/playback';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { usePlaybackStatus } from '../../hooks/usePlaybackStatus';
 import { useRuntime, useSettings } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
@@ -19,6 +20,7 @@ export function PlayerControls({ clip }: { clip: AudioClip }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const runtime = useRuntime();
+  const isShortScreen = useIsShortScreen();
   const status = usePlaybackStatus(clip.id);
   const [speed, setSpeed] = useState(useSettings().defaultSpeed);
   const [isLooping, setIsLooping] = useState(false);
@@ -57,7 +59,7 @@ export function PlayerControls({ clip }: { clip: AudioClip }) {
       <View style={[styles.side, styles.endSide]}>
         <Chip
           role="switch"
-          icon="repeat"
+          icon={isShortScreen ? undefined : 'repeat'}
           label={t('player.loop')}
           isSelected={isLooping}
           onPress={toggleLoop}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -11,13 +12,24 @@ interface ListRowProps {
   label: string;
   value?: string;
   isDestructive?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
   opensScreen?: boolean;
   onPress?: () => void;
   /** A control at the end of the row. It moves under a label that leaves it no room. */
   children?: ReactNode;
 }
 
-export function ListRow({ icon, label, value, isDestructive, opensScreen, onPress, children }: ListRowProps) {
+export function ListRow({
+  icon,
+  label,
+  value,
+  isDestructive,
+  isLoading,
+  opensScreen,
+  onPress,
+  children,
+}: ListRowProps) {
   const content = (
     <>
       <IconTile icon={icon} />
@@ -32,13 +44,20 @@ export function ListRow({ icon, label, value, isDestructive, opensScreen, onPres
         )}
         {children}
       </View>
+      {isLoading && <Spinner />}
       {opensScreen && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-label={label} aria-valuetext={value} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={label}
+      aria-valuetext={value}
+      disabled={isLoading}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PriceHints } from '../../components/conversation/PriceHints';
+import { getLinePriceHints, PriceHints } from '../../components/conversation/PriceHints';
 import { AppText } from '../../components/ui/AppText';
 import { Entrance } from '../../components/ui/Entrance';
 import { Touchable } from '../../components/ui/Touchable';
@@ -15,6 +15,7 @@ import { getFittingFontSize, MIN_FONT_SIZE, type TextArea } from './fontFitting'
 
 /** The height that the caption and the secondary text take from the main text. */
 const SECONDARY_CONTENT_HEIGHT = 48;
+const PRICE_HINT_HEIGHT = 56;
 
 interface ReadyLineProps {
   session: Session;
@@ -38,7 +39,8 @@ export function ReadyLine({ session, line, reader, textArea, onPress }: ReadyLin
   const speakerText = useSpeakerText(reader, session.conversation.targetVariety);
   const texts = getLineTexts(line);
   const mainTexts = getMainTexts(texts, reader, script);
-  const mainArea = { width: textArea.width, height: textArea.height - SECONDARY_CONTENT_HEIGHT };
+  const hintHeight = reader === 'user' ? getLinePriceHints(line).length * PRICE_HINT_HEIGHT : 0;
+  const mainArea = { width: textArea.width, height: textArea.height - SECONDARY_CONTENT_HEIGHT - hintHeight };
   const fontSize = getFittingFontSize(mainTexts, mainArea, fontScale);
   // A long Latin spelling would push the Arabic script, which most counterparts read, out of view.
   const shortensFirstText = mainTexts.length > 1 && script === 'latin' && fontSize === MIN_FONT_SIZE;
