@@ -15,7 +15,7 @@ import { LineStatusRow } from './LineStatusRow';
 import { PriceHints } from './PriceHints';
 
 const LONG_TEXT_LENGTH = 160;
-const SOURCE_ROW_COUNT = 4;
+const SOURCE_ROW_COUNT = 5;
 
 interface LineBubbleProps {
   line: Line;
@@ -33,7 +33,7 @@ export function LineBubble({ line, mode, onOpenPlayer, children }: LineBubblePro
   const isLong = translation.length > LONG_TEXT_LENGTH;
   const isSpeakerKnown = mode !== 'side' || line.sourceText !== '';
   // A long source would push the translation out of view. The player shows all of it.
-  const isSourceShortened = line.status === 'ready' && mode !== 'voicenote';
+  const isSourceShortened = line.status === 'ready' || mode === 'voicenote';
 
   const sourceSection = source !== '' && (
     <View style={styles.source}>

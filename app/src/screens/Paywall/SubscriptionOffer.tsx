@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +14,8 @@ import { PlanPrice } from './PlanPrice';
 export function SubscriptionOffer() {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const planQuery = useQuery({ queryKey: ['plan'], queryFn: runtime.services.billing.getPlan });
+  // A key for each opening of the Paywall, so that reopening it replaces a store request that has stalled.
+  const planQuery = useQuery({ queryKey: ['plan', useId()], queryFn: runtime.services.billing.getPlan });
   const transaction = useMutation({
     mutationFn: (action: 'purchase' | 'restore') =>
       action === 'purchase' ? purchaseSubscription(runtime) : restoreSubscription(runtime),
