@@ -17,13 +17,17 @@ type ModalProps = BottomSheetModalProps<unknown> & { ref?: Ref<ModalMethods> };
 export function BottomSheetModal({ ref, children: Content, onDismiss }: ModalProps) {
   const [presentation, setPresentation] = useState<{ data: unknown } | null>(null);
 
-  function dismiss() {
+  function dismissSheet() {
     if (!presentation) return;
     setPresentation(null);
     onDismiss?.();
   }
 
-  useImperativeHandle(ref, () => ({ present: (data) => setPresentation({ data }), dismiss, close: dismiss }));
+  useImperativeHandle(ref, () => ({
+    present: (data) => setPresentation({ data }),
+    dismiss: dismissSheet,
+    close: dismissSheet,
+  }));
 
   if (!presentation) return null;
   return typeof Content === 'function' ? <Content data={presentation.data} /> : Content;

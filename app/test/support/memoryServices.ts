@@ -22,6 +22,7 @@ function createMemoryStorage(): StateStorage {
 export function createMemoryServices(backendUrl: string) {
   const database = openTestDatabase();
   const disk: MemoryDisk = new Map();
+  const networkState = { isOnline: true };
   const billingControlStore = createStore(() => DEFAULT_BILLING_CONTROLS);
 
   const services: Omit<Services, 'recorder' | 'player'> = {
@@ -29,7 +30,7 @@ export function createMemoryServices(backendUrl: string) {
     openDatabase: () => Promise.resolve(database),
     keyValueStorage: createMemoryStorage(),
     audioFiles: createMemoryAudioFiles(disk),
-    network: { isOnline: () => true },
+    network: { isOnline: () => networkState.isOnline },
     location: {
       getPermission: () => Promise.resolve('granted'),
       requestPermission: () => Promise.resolve('granted'),
@@ -46,5 +47,5 @@ export function createMemoryServices(backendUrl: string) {
       openKeyboardSettings: resolveImmediately,
     },
   };
-  return { services, database, disk, billingControlStore };
+  return { services, database, disk, networkState, billingControlStore };
 }

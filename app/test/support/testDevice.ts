@@ -37,3 +37,8 @@ export async function readTranslationsUsed({ services }: TestDevice): Promise<nu
   const { usageStore } = await loadPersistedStores(services);
   return usageStore.getState().translationsUsed;
 }
+
+export async function readSettings({ services }: TestDevice): Promise<Settings> {
+  const { settingsStore } = await loadPersistedStores(services);
+  return settingsStore.getState();
+}

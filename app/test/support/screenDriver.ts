@@ -1,0 +1,50 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { launchApp, pressButton, pressElement, settleApp, typeText } from './appDriver';
+import type { TestDevice } from './testDevice';
+
+export const OFFLINE_MESSAGE = "You're offline — saved phrases still work";
+export const TIMEOUT_MESSAGE = 'That took too long. Check your connection and try again.';
+export const REFUSAL_MESSAGE = "Wakha couldn't do that just now. Try again.";
+export const STORAGE_MESSAGE = "That didn't work. Check that your phone has free storage, then try again.";
+
+export async function restartApp(device: TestDevice): Promise<void> {
+  screen.unmount();
+  await launchApp(device);
+}
+
+export function getFirstButton(name: string) {
+  const [button] = screen.queryAllByRole('button', { name });
+  if (!button) throw new Error(`No button has the name "${name}"`);
+  return button;
+}
+
+export function selectOption(name: string): Promise<void> {
+  return pressElement(screen.getByRole('radio', { name }));
+}
+
+export async function setSwitch(name: string, isEnabled: boolean): Promise<void> {
+  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isEnabled);
+  await settleApp();
+}
+
+export function pressSheetButton(sheetTitle: string, name: string): Promise<void> {
+  return pressElement(within(screen.getByLabelText(sheetTitle)).getByRole('button', { name }));
+}
+
+/** Works in Chat and in Add a phrase. */
+export async function translateText(text: string): Promise<void> {
+  await typeText('Type in English', text);
+  await pressButton('Translate');
+}
+
+/** The texts that match `pattern`, in their order on the screen. */
+export function getTexts(pattern: RegExp): string[] {
+  const children = screen.queryAllByText(pattern).flatMap((element) => element.children);
+  return children.filter((child) => typeof child === 'string');
+}
+
+/** Keeps each default, and skips both permissions. */
+export async function completeOnboarding(): Promise<void> {
+  for (const name of ['Continue', 'Continue', 'Continue', 'Not now', 'Not now']) await pressButton(name);
+}
