@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Session } from '../domain/conversation/session';
 import type { PlaybackSpeed } from '../domain/models';
 import type { PlaybackProgress, RecordingProgress } from '../services/Services';
 
@@ -29,6 +30,8 @@ export function createTransientStores() {
     /** IDs of the lines and phrases that the user has switched to the other script. */
     scriptSwitchStore: createStore<Record<string, boolean>>(() => ({})),
     essentialsStore: createStore<{ savedCount: number | null }>(() => ({ savedCount: null })),
+    /** Closed voice notes whose remaining segments are still being translated. */
+    backgroundVoiceNotes: new Set<Session>(),
   };
 }
 

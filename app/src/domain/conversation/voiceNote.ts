@@ -5,7 +5,7 @@ import { selectLines } from '../../database/lines';
 import { BackendError, getLineErrorCode } from '../../services/backendClient';
 import { throwIfAborted } from '../abortSignals';
 import { ensureAudioFile } from '../audioClips';
-import type { Line } from '../models';
+import type { Conversation, Line } from '../models';
 import { playClip } from '../playback';
 import type { Runtime } from '../runtime';
 import { REJECTION_CODES, removePendingShare } from '../sharedAudio';
@@ -22,12 +22,21 @@ import {
   type Session,
 } from './session';
 
+async function reopenVoiceNote(runtime: Runtime, conversation: Conversation): Promise<Session> {
+  for (const session of runtime.backgroundVoiceNotes) {
+    if (session.conversation.id !== conversation.id) continue;
+    session.store.setState({ isClosed: false });
+    return session;
+  }
+  return createSession(runtime, conversation, await selectLines(runtime.database, conversation.id));
+}
+
 /** Reopens the conversation of a note that is already translated, so that it is never counted twice. */
 export async function openVoiceNote(runtime: Runtime, audioPath: string): Promise<Session> {
   const conversation = await selectTranslatedVoiceNote(runtime.database, audioPath);
   if (conversation) {
     await removePendingShare(runtime, audioPath);
-    return createSession(runtime, conversation, await selectLines(runtime.database, conversation.id));
+    return reopenVoiceNote(runtime, conversation);
   }
   const session = createSession(runtime, createConversation(runtime, 'voicenote'), []);
   openConversation(session);
@@ -39,11 +48,17 @@ export function isVoiceNoteCounted(lines: Line[]): boolean {
   return lines[0]?.status === 'ready';
 }
 
-/** The remaining segments of a counted note finish in the background. Any other note stays pending. */
-export function closeVoiceNote(session: Session): Promise<void> {
-  return closeConversation(session, {
-    shouldCancelTask: !isVoiceNoteCounted(session.store.getState().lines),
-  });
+/** The remaining segments of a counted note finish in the background. Any other stays pending unless rejected. */
+export async function closeVoiceNote(session: Session, audioPath: string): Promise<void> {
+  const { runtime } = session;
+  const { lines, rejection } = session.store.getState();
+  const isCounted = isVoiceNoteCounted(lines);
+  // Sharing the file again while its screen was open has made it pending again.
+  if (isCounted || rejection) removePendingShare(runtime, audioPath).catch(console.warn);
+
+  if (isCounted) runtime.backgroundVoiceNotes.add(session);
+  await closeConversation(session, { shouldCancelTask: !isCounted });
+  runtime.backgroundVoiceNotes.delete(session);
 }
 
 function getUnfinishedSegments(session: Session): Line[] {
