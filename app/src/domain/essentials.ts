@@ -1,3 +1,4 @@
+import { selectPhraseByText } from '../database/phrases';
 import type { Settings } from '../stores/persistedStores';
 import { createPhrase, savePhrase } from './phrases';
 import type { Runtime } from './runtime';
@@ -16,7 +17,7 @@ export async function saveEssentials(runtime: Runtime): Promise<void> {
   if (essentialsStore.getState().savedCount !== null) return;
 
   const { userLang } = settingsStore.getState();
-  const startedAt = Date.now();
+  let createdAt = Date.now();
   try {
     for (const [index, essential] of travelEssentials.entries()) {
       essentialsStore.setState({ savedCount: index });
@@ -26,10 +27,12 @@ export async function saveEssentials(runtime: Runtime): Promise<void> {
         targetTextLatin: essential.latin,
         targetLang: 'ar-MA',
         tags: [essential.tag],
-        // Phrases are listed newest first, so descending timestamps keep the order of the source file.
-        createdAt: startedAt - index,
+        createdAt,
       });
+      const existingPhrase = await selectPhraseByText(runtime.database, phrase);
       await savePhrase(runtime, phrase);
+      // Phrases are listed newest first, so descending timestamps keep the order of the source file.
+      createdAt = (existingPhrase ?? phrase).createdAt - 1;
     }
     settingsStore.setState({ essentialsLanguage: userLang });
   } finally {

@@ -2,6 +2,7 @@ import { targetVarietySchema } from '@wakha/contract';
 
 import { insertPhrase, selectPhraseByText, updatePhraseTags } from '../database/phrases';
 import { createAudioPath, ensureAudioFile, getLineClip, getPhraseClip } from './audioClips';
+import { deleteUnreferencedAudio } from './deletion';
 import { getLineTexts } from './lineText';
 import type { Line, Phrase, PhraseText } from './models';
 import type { Runtime } from './runtime';
@@ -22,7 +23,12 @@ export async function savePhrase(runtime: Runtime, phrase: Phrase, audioUrl?: st
     return;
   }
   await ensureAudioFile(runtime, { ...getPhraseClip(phrase), audioUrl });
-  await insertPhrase(runtime.database, phrase);
+  try {
+    await insertPhrase(runtime.database, phrase);
+  } finally {
+    // No row references the file when the insertion fails, or a concurrent call has stored the same texts.
+    await deleteUnreferencedAudio(runtime, [phrase.audioPath]);
+  }
 }
 
 /** A phrase always goes from the user's language to the variety, whoever spoke the line. */
