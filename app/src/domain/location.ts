@@ -18,6 +18,8 @@ export async function captureLocation(runtime: Runtime, conversationId: string):
   const requestedAt = Date.now();
   const coordinates = await location.getCoordinates();
   if (Date.now() - requestedAt > POSITION_TIMEOUT_MS) return;
+  // Read again: the user can turn tagging off during the request.
+  if (!runtime.settingsStore.getState().locationTagging) return;
 
   const lat = roundCoordinate(coordinates.latitude);
   const lng = roundCoordinate(coordinates.longitude);
