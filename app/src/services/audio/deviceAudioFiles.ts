@@ -19,15 +19,24 @@ async function moveFile(source: File, path: string): Promise<void> {
   await source.move(destination, { overwrite: true });
 }
 
-/** A failed write leaves only the temporary file, which no row references and the next launch deletes. */
+function deleteExistingFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
+/** A terminated process leaves only the temporary file, which no row references and the next launch deletes. */
 async function writeAtomically(
   path: string,
   writeContent: (file: File) => void | Promise<void>,
 ): Promise<void> {
   const temporaryFile = getFile(`${path}.${randomUUID()}.partial`);
   temporaryFile.parentDirectory.create({ idempotent: true });
-  await writeContent(temporaryFile);
-  await moveFile(temporaryFile, path);
+  try {
+    await writeContent(temporaryFile);
+    await moveFile(temporaryFile, path);
+  } catch (error) {
+    deleteExistingFile(temporaryFile);
+    throw error;
+  }
 }
 
 function listDirectory(name: string): string[] {
@@ -43,8 +52,7 @@ export const deviceAudioFiles: AudioFiles = {
   copyFile: (sourceUri, path) => writeAtomically(path, (file) => new File(sourceUri).copy(file)),
   moveFile: (sourceUri, path) => moveFile(new File(sourceUri), path),
   deleteFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
+    deleteExistingFile(getFile(path));
     return Promise.resolve();
   },
   listPaths: () => Promise.resolve(DIRECTORY_NAMES.flatMap(listDirectory)),
