@@ -43,15 +43,23 @@ async function loadStore<State>(
   name: string,
   initialState: State,
 ): Promise<StoreApi<State>> {
+  let hydrationError: unknown;
   const store = createStore<State>()(
     persist(() => initialState, {
       name,
       version: STORE_VERSION,
       storage: createJSONStorage(() => storage),
       skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => {
+        hydrationError = error;
+      },
     }),
   );
   await store.persist.rehydrate();
+  // After a failed read, `initialState` would overwrite a value that is intact. Invalid JSON cannot be recovered.
+  if (hydrationError && !(hydrationError instanceof SyntaxError)) {
+    throw new Error(`Reading the store "${name}" failed`, { cause: hydrationError });
+  }
   return store;
 }
 
