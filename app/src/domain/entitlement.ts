@@ -12,9 +12,13 @@ export function saveEntitlement(runtime: Runtime, entitlement: StoreEntitlement)
 
 /** A failed check keeps the cached entitlement, which then holds until its `expiresAt`. */
 export function refreshEntitlement(runtime: Runtime): void {
-  runtime.services.billing
-    .getEntitlement()
-    .then((entitlement) => saveEntitlement(runtime, entitlement), console.warn);
+  const { entitlementStore, services } = runtime;
+  const cachedEntitlement = entitlementStore.getState();
+  services.billing.getEntitlement().then((entitlement) => {
+    // The store's purchase sheet returns the app to the foreground, so a check can overlap a purchase and miss it.
+    const hasChangedDuringCheck = entitlementStore.getState() !== cachedEntitlement;
+    if (entitlement.isPro || !hasChangedDuringCheck) saveEntitlement(runtime, entitlement);
+  }, console.warn);
 }
 
 export function trackEntitlement(runtime: Runtime): void {
