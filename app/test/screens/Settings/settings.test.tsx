@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { launchApp, pressButton } from '../../support/appDriver';
+import { audioState } from '../../support/expoAudioMock';
+import { restartApp, selectOption, setSwitch } from '../../support/screenDriver';
+import { storePhrase } from '../../support/storedData';
+import { createTestDevice, readSettings, type TestDevice } from '../../support/testDevice';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createTestDevice({ translationsUsed: 3 });
+  await storePhrase(device);
+  await launchApp(device);
+  await pressButton('Settings');
+});
+
+test("shows the free plan with today's remaining count", () => {
+  expect(screen.getByText('Free plan')).toBeOnTheScreen();
+  expect(screen.getByText('17 of 20 left today')).toBeOnTheScreen();
+});
+
+test('shows the subscription after a purchase', async () => {
+  await pressButton('Go unlimited');
+  await pressButton('Subscribe');
+
+  await pressButton('Continue');
+
+  expect(screen.getByText('Subscription active')).toBeOnTheScreen();
+});
+
+test('shows the app version', () => {
+  expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
+});
+
+test('applies the script to saved phrases', async () => {
+  await selectOption('عربي');
+
+  await pressButton('Phrases');
+
+  expect(screen.getByText('بشحال هادا؟')).toBeOnTheScreen();
+});
+
+test('applies the voice speed to playback', async () => {
+  await selectOption('0.5×');
+
+  await pressButton('Phrases');
+  await pressButton('Play');
+
+  expect(audioState.players).toMatchObject([{ playbackRate: 0.5 }]);
+});
+
+test('keeps its choices after a restart', async () => {
+  await selectOption('عربي');
+  await selectOption('0.5×');
+
+  await restartApp(device);
+  await pressButton('Settings');
+
+  expect(screen.getByRole('radio', { name: 'عربي' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '0.5×' })).toBeChecked();
+});
+
+test('explains uploads, the geocoder and backups', async () => {
+  await pressButton('How your data is used');
+
+  for (const name of ['What is uploaded', 'Location', 'On this phone']) {
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  }
+});
+
+describe('Location tagging', () => {
+  test('turns on when permission is granted', async () => {
+    await setSwitch('Location tagging', true);
+
+    expect(await readSettings(device)).toMatchObject({ locationTagging: true });
+  });
+
+  test('stays off and leads to the system settings when permission is denied', async () => {
+    jest.spyOn(device.services.location, 'requestPermission').mockResolvedValue('denied');
+    const openAppSettings = jest.spyOn(device.services.system, 'openAppSettings');
+
+    await setSwitch('Location tagging', true);
+    await pressButton('Open Settings');
+
+    expect(screen.getByRole('switch', { name: 'Location tagging' })).not.toBeChecked();
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('Keyboard', () => {
+  test('links to the keyboard settings of the system', async () => {
+    const openKeyboardSettings = jest.spyOn(device.services.system, 'openKeyboardSettings');
+    await pressButton('Keyboard');
+
+    await pressButton('Open Settings');
+
+    expect(openKeyboardSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('has a field to try the keyboard in', async () => {
+    await pressButton('Keyboard');
+
+    expect(screen.getByLabelText('Try it here')).toBeEnabled();
+  });
+
+  test.each([
+    ['android', "Confirm Android's notice"],
+    ['ios', 'Turn on Allow Full Access'],
+  ] as const)('shows the steps for %s', async (platform, expectedStep) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await pressButton('Keyboard');
+
+    expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+  });
+});
