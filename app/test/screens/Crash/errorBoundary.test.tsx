@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { i18n } from '../../../src/locales/i18n';
+import { getButton, launchApp, pressButton } from '../../support/appDriver';
+import { audioState } from '../../support/expoAudioMock';
+import { storePhrase } from '../../support/storedData';
+import { createTestDevice, type TestDevice } from '../../support/testDevice';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+
+const CRASH_TITLE = 'Something went wrong';
+
+let device: TestDevice;
+
+function failNextLaunch() {
+  jest.spyOn(device.services, 'openDatabase').mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+}
+
+beforeEach(async () => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockReturnValue();
+  jest.mocked(hideSplashScreen).mockClear();
+  await i18n.changeLanguage('en');
+  device = await createTestDevice();
+  await storePhrase(device);
+});
+
+test('a failed launch replaces the splash screen with an explanation', async () => {
+  failNextLaunch();
+
+  await launchApp(device);
+
+  expect(screen.getByText(CRASH_TITLE)).toBeOnTheScreen();
+  expect(hideSplashScreen).toHaveBeenCalled();
+});
+
+test('Start again repeats a failed launch', async () => {
+  failNextLaunch();
+  await launchApp(device);
+
+  await pressButton('Start again');
+
+  expect(getButton('Face to face')).toBeOnTheScreen();
+});
+
+test('Start again is offered after a second failure', async () => {
+  failNextLaunch();
+  await launchApp(device);
+  failNextLaunch();
+
+  await pressButton('Start again');
+
+  expect(getButton('Start again')).toBeOnTheScreen();
+});
+
+test('Start again returns from a failed screen to Talk with the stored phrases', async () => {
+  await launchApp(device);
+  jest.spyOn(device.database, 'getAllAsync').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await pressButton('History');
+
+  await pressButton('Start again');
+
+  expect(screen.getByText('bshhal hada?')).toBeOnTheScreen();
+});
+
+test('a full disk at launch leaves saved phrases playable', async () => {
+  jest.spyOn(console, 'warn').mockReturnValueOnce();
+  jest.spyOn(device.database, 'runAsync').mockRejectedValue(new Error('SQLITE_FULL'));
+  await launchApp(device);
+
+  await pressButton('Play');
+
+  expect(audioState.players).toMatchObject([{ isPlaying: true }]);
+});
