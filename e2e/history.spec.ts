@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+
+import {
+  bookmarkMessage,
+  completeOnboarding,
+  getButton,
+  getHalf,
+  openTab,
+  speakLine,
+} from './support/actions';
+import { test } from './support/fixtures';
+
+test.beforeEach(({ page }) => completeOnboarding(page));
+
+test.describe('after a conversation of four lines', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Face to face').click();
+    for (const language of ['English', 'Darija', 'English', 'Darija'])
+      await speakLine(page, `Speak ${language}`);
+    await expect(getHalf(page, 'English')).toContainText('This bag is real leather');
+    await getButton(page, 'End conversation').click();
+  });
+
+  test('acceptance 8: History lists it with a title and a place name', async ({ page }) => {
+    await openTab(page, 'History');
+
+    await expect(getButton(page, /Price of a leather bag Medina, Marrakech .* 4 lines/)).toBeVisible();
+  });
+
+  test('acceptance 8: search finds it by a word and shows the matching line', async ({ page }) => {
+    await openTab(page, 'History');
+    await page.getByRole('textbox', { name: 'Search conversations' }).fill('expensive');
+
+    await expect(getButton(page, /Price of a leather bag/)).toContainText("That's too expensive.");
+  });
+
+  test('acceptance 10: History shows Darija in the script chosen in Settings', async ({ page }) => {
+    await openTab(page, 'Settings');
+    await page.getByRole('radio', { name: 'عربي' }).click();
+
+    await openTab(page, 'History');
+    await getButton(page, /Price of a leather bag .* بشحال هادا؟/).click();
+
+    await expect(getButton(page, 'English How much is this? بشحال هادا؟')).toBeVisible();
+  });
+});
+
+test('acceptance 11: a phrase still plays after its conversation is deleted', async ({
+  page,
+  context,
+  playbacks,
+}) => {
+  await bookmarkMessage(page, 'How much is this?', 'Souk');
+  await openTab(page, 'History');
+  await getButton(page, /Price of a leather bag/).click();
+
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await expect(page.getByText('Conversations you have will appear here.')).toBeVisible();
+
+  // Online, a missing file would be synthesized again.
+  await context.setOffline(true);
+  const previousCount = playbacks.length;
+  await openTab(page, 'Phrases');
+  await getButton(page, 'Play').click();
+  await expect.poll(() => playbacks).toHaveLength(previousCount + 1);
+});

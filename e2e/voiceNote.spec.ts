@@ -1,0 +1,22 @@
+import { expect } from '@playwright/test';
+
+import { completeOnboarding, getButton, sendMessage } from './support/actions';
+import { test } from './support/fixtures';
+
+test.beforeEach(async ({ page }) => {
+  await completeOnboarding(page);
+  await page.keyboard.press('F2');
+  await getButton(page, 'Share a voice note').click();
+});
+
+test('acceptance 7: a shared note shows its transcript, translation and player', async ({ page }) => {
+  await expect(getButton(page, 'Darija alfayn ryal 2,000 rial.')).toBeVisible();
+  await expect(getButton(page, 'Play the original')).toBeVisible();
+});
+
+test('acceptance 7: a typed reply reaches the share sheet in Darija', async ({ page }) => {
+  await sendMessage(page, 'Type a reply in English', "That's too expensive.");
+  await getButton(page, 'Send in Darija').click();
+
+  await expect(page.getByText('Share sheet: ghali bzzaf.')).toBeVisible();
+});
