@@ -51,11 +51,13 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function applyInterfaceLanguage({ userLang }: Settings): void {
+function applyInterfaceLanguage({ userLang }: Pick<Settings, 'userLang'>): void {
   void i18n.changeLanguage(INTERFACE_LANGUAGES[userLang].localeCode);
 }
 
 async function launchApp(services: Services, queryClient: QueryClient): Promise<Runtime> {
+  // The device's language applies until the settings load, so that a failed launch is explained in it.
+  applyInterfaceLanguage({ userLang: services.system.getDeviceLanguage() });
   const [runtime] = await Promise.all([
     createRuntime(services, {
       onLimitReached: () => navigationRef.navigate('Paywall'),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getRecordingSpeaker } from '../../domain/conversation/recording';
 import type { Session } from '../../domain/conversation/session';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { SavedPhrasesSheet } from './SavedPhrasesSheet';
@@ -12,14 +13,14 @@ export function SavedPhrasesButton({
 }: { session: Session } & Pick<IconButtonProps, 'variant'>) {
   const { t } = useTranslation();
   const phraseSheet = useStore(session.store, (state) => state.phraseSheet);
-  const isBusy = useStore(session.store, (state) => state.activeTask !== null);
+  const isRecording = useStore(session.store, (state) => getRecordingSpeaker(state) !== undefined);
   return (
     <>
       <IconButton
         icon="bookmarks-outline"
         label={t('conversation.savedPhrases')}
         variant={variant}
-        disabled={isBusy}
+        disabled={isRecording}
         onPress={() => session.store.setState({ phraseSheet: 'open' })}
       />
       {phraseSheet !== 'closed' && (

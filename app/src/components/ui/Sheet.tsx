@@ -20,7 +20,7 @@ const TOP_MARGIN = 24;
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Disables the swipe and the backdrop, so that typed text is discarded only through Close. */
+  /** Disables the swipe, the backdrop and the back button, so that only Close discards typed text. */
   hasUnsavedInput?: boolean;
   /** Keeps the height constant while the content changes, such as during a search. */
   isFullHeight?: boolean;
@@ -41,7 +41,9 @@ export function Sheet({
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
   const modalRef = useRef<BottomSheetModal>(null);
 
-  useBackButton(onClose);
+  useBackButton(() => {
+    if (!hasUnsavedInput) onClose();
+  });
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
+import french from '../../../src/locales/fr.json';
 import { i18n } from '../../../src/locales/i18n';
 import { getButton, launchApp, pressButton } from '../../support/appDriver';
 import { audioState } from '../../support/expoAudioMock';
@@ -33,6 +34,15 @@ test('a failed launch replaces the splash screen with an explanation', async () 
 
   expect(screen.getByText(CRASH_TITLE)).toBeOnTheScreen();
   expect(hideSplashScreen).toHaveBeenCalled();
+});
+
+test('a failed launch is explained in the language of the device', async () => {
+  jest.spyOn(device.services.system, 'getDeviceLanguage').mockReturnValue('fr');
+  failNextLaunch();
+
+  await launchApp(device);
+
+  expect(screen.getByText(french.crash.title)).toBeOnTheScreen();
 });
 
 test('Start again repeats a failed launch', async () => {
