@@ -10,6 +10,9 @@ const LOOP_GAP_MS = 1000;
 /** The file exists, but the device cannot play it. */
 export class PlaybackError extends Error {}
 
+/** The system has taken the audio output, such as for a call. It ends a loop and is not reported to the user. */
+export class PlaybackInterruptedError extends Error {}
+
 export interface PlaybackOptions {
   speed?: PlaybackSpeed;
   isLooping?: boolean;
@@ -51,9 +54,12 @@ async function playWhileLooping(runtime: Runtime, path: string, speed: PlaybackS
 
   while (!signal.aborted) {
     playbackStore.setState({ status: 'playing' });
-    await services.player.playFile(uri, { speed, signal, onProgress }).catch((cause: unknown) => {
+    try {
+      await services.player.playFile(uri, { speed, signal, onProgress });
+    } catch (cause) {
+      if (cause instanceof PlaybackInterruptedError) return;
       throw new PlaybackError(`Playback of ${path} failed`, { cause });
-    });
+    }
     if (playbackStore.getState().isLooping) await waitForDelay(LOOP_GAP_MS, signal);
     // Read again: the user can turn Loop off during the gap.
     if (!playbackStore.getState().isLooping) return;

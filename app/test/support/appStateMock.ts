@@ -1,4 +1,4 @@
-import type { AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 type AppStateListener = (state: AppStateStatus) => void;
 
@@ -11,5 +11,6 @@ export function addAppStateListener(eventName: string, listener: AppStateListene
 }
 
 export function emitAppState(state: AppStateStatus): void {
+  AppState.currentState = state;
   for (const listener of [...changeListeners]) listener(state);
 }

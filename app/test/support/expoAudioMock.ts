@@ -1,4 +1,4 @@
-import type { AudioMode, AudioStatus } from 'expo-audio';
+import type { AudioMode, AudioPlayerOptions, AudioStatus, RecorderState } from 'expo-audio';
 
 import type { PermissionStatus } from '../../src/services/Services';
 import type { MemoryDisk } from './memoryAudioFiles';
@@ -10,6 +10,8 @@ function createAudioState() {
   return {
     permission: 'granted' as PermissionStatus,
     promptAnswer: 'granted' as PermissionStatus,
+    /** Android also prompts after a first denial, and after an "Only this time" grant has expired. */
+    promptsWhenDenied: false,
     prepareDelayMs: 0,
     recordedByteCount: 4000,
     /** One for each playback, oldest first. */
@@ -27,12 +29,17 @@ export function resetAudioState(): void {
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a' } };
 export const setAudioModeAsync = jest.fn<Promise<void>, [Partial<AudioMode>]>(() => Promise.resolve());
 
+function canAskAgain(): boolean {
+  return audioState.permission !== 'denied' || audioState.promptsWhenDenied;
+}
+
 export function getRecordingPermissionsAsync() {
-  return Promise.resolve({ status: audioState.permission });
+  const status = audioState.permission;
+  return Promise.resolve({ status, granted: status === 'granted', canAskAgain: canAskAgain() });
 }
 
 export function requestRecordingPermissionsAsync() {
-  if (audioState.permission === 'undetermined') audioState.permission = audioState.promptAnswer;
+  if (audioState.permission !== 'granted' && canAskAgain()) audioState.permission = audioState.promptAnswer;
   return getRecordingPermissionsAsync();
 }
 
@@ -40,12 +47,16 @@ class MockAudioPlayer {
   playbackRate = 1;
   shouldCorrectPitch = false;
   isPlaying = false;
+  readonly createdAt = Date.now();
   remove = jest.fn();
   release = jest.fn();
   private listener?: (status: Partial<AudioStatus>) => void;
   private timer?: ReturnType<typeof setTimeout>;
 
-  constructor(readonly uri: string) {}
+  constructor(
+    readonly uri: string,
+    readonly options: AudioPlayerOptions,
+  ) {}
 
   addListener(_eventName: string, listener: (status: Partial<AudioStatus>) => void) {
     this.listener = listener;
@@ -77,8 +88,8 @@ class MockAudioPlayer {
   }
 }
 
-export function createAudioPlayer({ uri }: { uri: string }): MockAudioPlayer {
-  const player = new MockAudioPlayer(uri);
+export function createAudioPlayer({ uri }: { uri: string }, options: AudioPlayerOptions): MockAudioPlayer {
+  const player = new MockAudioPlayer(uri, options);
   audioState.players.push(player);
   return player;
 }
@@ -107,9 +118,15 @@ export class MockAudioRecorder {
     this.startedAt = Date.now();
   }
 
-  getStatus() {
+  getStatus(): RecorderState {
     const durationMillis = this.startedAt === null ? 0 : Date.now() - this.startedAt;
-    return { isRecording: this.isRecording, durationMillis, metering: -20 };
+    return {
+      isRecording: this.isRecording,
+      durationMillis,
+      metering: -20,
+      canRecord: this.isPrepared,
+      url: this.uri,
+    };
   }
 
   stop() {

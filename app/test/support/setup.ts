@@ -32,4 +32,7 @@ console.warn = (...values: unknown[]) => {
 };
 
 setUpTests();
-beforeEach(resetAudioState);
+beforeEach(() => {
+  resetAudioState();
+  AppState.currentState = 'active';
+});

@@ -19,6 +19,11 @@ export const RECORDING_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
+type NativeRecorder = Pick<
+  AudioRecorder,
+  'uri' | 'isRecording' | 'prepareToRecordAsync' | 'record' | 'getStatus' | 'stop'
+>;
+
 const POLL_INTERVAL_MS = 80;
 const SILENCE_DECIBELS = -50;
 
@@ -26,10 +31,19 @@ function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
   return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
 }
 
-export function createDeviceRecorder(audioRecorder: AudioRecorder): Recorder {
+export function createDeviceRecorder(audioRecorder: NativeRecorder): Recorder {
+  let hasPrompted = false;
   return {
-    getPermission: async () => (await getRecordingPermissionsAsync()).status,
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+    async getPermission() {
+      const { status, granted, canAskAgain } = await getRecordingPermissionsAsync();
+      // Android reports an expired "Only this time" grant as denied, and only a new prompt renews it.
+      return !granted && canAskAgain && !hasPrompted ? 'undetermined' : status;
+    },
+
+    async requestPermission() {
+      hasPrompted = true;
+      return (await requestRecordingPermissionsAsync()).status;
+    },
 
     async recordAudio({ maxSeconds, stopSignal, onProgress }) {
       await configureAudioSession({ allowsRecording: true });
@@ -50,17 +64,19 @@ export function createDeviceRecorder(audioRecorder: AudioRecorder): Recorder {
   };
 }
 
-/** Returns the duration in seconds, which the recorder resets to 0 when it stops. */
+/** Returns the longest reported duration in seconds, because the recorder reports 0 once it has stopped. */
 async function pollRecorder(
-  audioRecorder: AudioRecorder,
+  audioRecorder: NativeRecorder,
   { maxSeconds, stopSignal, onProgress }: Parameters<Recorder['recordAudio']>[0],
 ): Promise<number> {
+  let elapsedSeconds = 0;
   for (;;) {
     await waitForDelay(POLL_INTERVAL_MS, stopSignal);
-    const { isRecording, durationMillis, metering } = audioRecorder.getStatus();
-    const elapsedSeconds = durationMillis / 1000;
-    // A phone call pauses the recorder without an event.
-    if (stopSignal.aborted || !isRecording || elapsedSeconds >= maxSeconds) return elapsedSeconds;
+    const { durationMillis, metering } = audioRecorder.getStatus();
+    elapsedSeconds = Math.max(elapsedSeconds, durationMillis / 1000);
+    // A phone call pauses or stops the recorder. On iOS, `getStatus().isRecording` can stay true after that.
+    const isInterrupted = !audioRecorder.isRecording;
+    if (stopSignal.aborted || isInterrupted || elapsedSeconds >= maxSeconds) return elapsedSeconds;
     onProgress({ level: convertDecibelsToLevel(metering), elapsedSeconds });
   }
 }
