@@ -23,6 +23,11 @@ export function createErrorResponse(status: number, code: ApiErrorCode): Respons
   return createJsonResponse({ code, message: `Mock error ${code}` }, status);
 }
 
+/** What a captive portal answers to every request. */
+export function createHtmlResponse(): Response {
+  return new Response('<html>Sign in to the Wi-Fi</html>', { headers: { 'content-type': 'text/html' } });
+}
+
 function respondWithAudio(): Promise<Response> {
   return Promise.resolve(new Response(new Uint8Array(100), { headers: { 'content-type': 'audio/mpeg' } }));
 }
