@@ -3,7 +3,7 @@ import type { Line, LineSpeaker, Phrase } from '../models';
 import { playClip, stopPlayback } from '../playback';
 import type { Runtime } from '../runtime';
 import { completeLine, resetFailedLine } from './lineStages';
-import { startLineTask } from './lineTask';
+import { cancelLineTask, type LineTask, startLineTask } from './lineTask';
 import { replaceLineWithHint } from './recording';
 import { createLine, removeLine, saveLine, type Session } from './session';
 
@@ -24,24 +24,37 @@ export function retryLine(session: Session, lineId: string): void {
   startLineTask(session, { line: resetFailedLine(line), isCounted, runStages: completeLine });
 }
 
-/** Redoes a ready line's recording in the other direction, without counting it again. */
+/** Redoes a ready line's recording in the other direction, uncounted. A cancellation restores `line`. */
 export function correctSpeaker(session: Session, line: Line): void {
   const speaker = line.speaker === 'user' ? 'other' : 'user';
   const correctedLine = createLine(session, speaker, {
     status: 'transcribing',
     sourceAudioPath: line.sourceAudioPath,
   });
+
+  async function runStages(task: LineTask) {
+    try {
+      await completeLine(task, correctedLine);
+    } catch (error) {
+      if (task.signal.aborted) saveLine(session, line);
+      throw error;
+    }
+  }
+
   session.correctedLineIds.add(correctedLine.id);
-  if (!startLineTask(session, { line: correctedLine, isCounted: false, runStages: completeLine })) return;
+  if (!startLineTask(session, { line: correctedLine, isCounted: false, runStages })) return;
   stopPlayback(session.runtime);
   removeLine(session, line);
 }
 
-/** Adds a saved phrase as the user's line and plays its stored audio. Counts no usage. */
+/** Adds a saved phrase as the user's line, instead of any line in progress, and plays it. Counts no usage. */
 export function presentPhrase(
   session: Session,
   { sourceText, targetTextArabic, targetTextLatin, audioPath }: Phrase,
 ): void {
+  // The sheet still receives taps during its closing animation.
+  if (session.store.getState().phraseSheet === 'closed') return;
+  cancelLineTask(session);
   const line = createLine(session, 'user', {
     status: 'ready',
     sourceText,

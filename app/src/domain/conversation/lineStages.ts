@@ -15,13 +15,18 @@ import { playClip } from '../playback';
 import type { LineTask } from './lineTask';
 import { getReadyLines, saveLine, type Session } from './session';
 
-async function askWhichLanguage({ session, signal }: LineTask): Promise<Language> {
+interface SpeakerTranscript {
+  speaker: LineSpeaker;
+  text: string;
+}
+
+/** Resolves to the speaker whose language the user chooses. */
+async function askWhichLanguage({ session, signal }: LineTask): Promise<LineSpeaker> {
   try {
-    const speaker = await new Promise<LineSpeaker>((resolve, reject) => {
+    return await new Promise<LineSpeaker>((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error('The language question was cancelled')));
       session.store.setState({ answerLanguageQuestion: resolve });
     });
-    return getLineDirection(session.conversation, speaker).sourceLang;
   } finally {
     session.store.setState({ answerLanguageQuestion: null });
   }
@@ -44,16 +49,25 @@ export async function transcribeLine(task: LineTask, line: Line): Promise<Line> 
     return response;
   }
 
-  const needsDetection = conversation.mode === 'side' && !correctedLineIds.has(line.id);
-  let transcript = await requestTranscript(
-    needsDetection ? [conversation.targetVariety, conversation.userLang] : [line.sourceLang],
-  );
-  if (needsDetection && transcript.lang === null)
-    transcript = await requestTranscript([await askWhichLanguage(task)]);
+  async function transcribeForSpeaker(speaker: LineSpeaker): Promise<SpeakerTranscript> {
+    const { text } = await requestTranscript([getLineDirection(conversation, speaker).sourceLang]);
+    return { speaker, text };
+  }
 
-  const sourceText = transcript.text.trim();
+  async function transcribeWithDetection(): Promise<SpeakerTranscript> {
+    const { text, lang } = await requestTranscript([conversation.targetVariety, conversation.userLang]);
+    if (lang === conversation.userLang) return { speaker: 'user', text };
+    if (lang === conversation.targetVariety) return { speaker: 'other', text };
+    return transcribeForSpeaker(await askWhichLanguage(task));
+  }
+
+  const needsDetection = conversation.mode === 'side' && !correctedLineIds.has(line.id);
+  const { speaker, text } = needsDetection
+    ? await transcribeWithDetection()
+    : await transcribeForSpeaker(line.speaker);
+
+  const sourceText = text.trim();
   if (!sourceText) throw new BackendError('empty_audio', `The transcript of line ${line.id} is empty`);
-  const speaker = transcript.lang === conversation.userLang ? 'user' : 'other';
   return { ...line, ...getLineDirection(conversation, speaker), sourceText, status: 'translating' };
 }
 

@@ -3,6 +3,9 @@ import type { Line } from '../models';
 import { type Reservation, reserveTranslation } from '../usage';
 import { isLineInProgress, removeLine, saveLine, type Session } from './session';
 
+/** Cancel replaces the Retry button, so it ignores the second tap of a double tap on Retry. */
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 export interface LineTask {
   session: Session;
   /** Aborts when the user cancels the line or leaves the conversation. */
@@ -50,10 +53,12 @@ export function startLineTask(session: Session, { line, isCounted, runStages }: 
       reservation?.releaseUsage();
       store.setState({ activeTask: null });
     });
-  store.setState({ activeTask: { abortController, completion }, hint: null });
+  const cancellableAt = isRetry ? Date.now() + DOUBLE_TAP_TIMEOUT_MS : 0;
+  store.setState({ activeTask: { abortController, completion, cancellableAt }, hint: null });
   return true;
 }
 
 export function cancelLineTask(session: Session): void {
-  session.store.getState().activeTask?.abortController.abort();
+  const { activeTask } = session.store.getState();
+  if (activeTask && Date.now() >= activeTask.cancellableAt) activeTask.abortController.abort();
 }

@@ -16,7 +16,7 @@ const TITLE_LINE_COUNT = 3;
 export interface SessionState {
   lines: Line[];
   /** The work in progress. A conversation processes one line at a time. */
-  activeTask: { abortController: AbortController; completion: Promise<void> } | null;
+  activeTask: { abortController: AbortController; completion: Promise<void>; cancellableAt: number } | null;
   /** Set while a microphone is held. Aborting it submits the recording. */
   stopRecordingController: AbortController | null;
   /** Set while the app asks "Which language was that?". */
