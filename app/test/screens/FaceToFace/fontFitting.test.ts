@@ -1,0 +1,34 @@
+import { getFittingFontSize, MIN_FONT_SIZE } from '../../../src/screens/FaceToFace/fontFitting';
+
+const PHONE_TEXT_AREA = { width: 350, height: 180 };
+
+function createText(characterCount: number): string {
+  return 'a'.repeat(characterCount);
+}
+
+test.each([
+  [12, 36],
+  [70, 28],
+  [150, 20],
+  [900, MIN_FONT_SIZE],
+])('fits %i characters at size %i', (characterCount, expectedSize) => {
+  expect(getFittingFontSize([createText(characterCount)], PHONE_TEXT_AREA, 1)).toBe(expectedSize);
+});
+
+test('starts each paragraph on a new line', () => {
+  const oneParagraphSize = getFittingFontSize([createText(40)], PHONE_TEXT_AREA, 1);
+
+  expect(getFittingFontSize([createText(20), createText(20)], PHONE_TEXT_AREA, 1)).toBeLessThan(
+    oneParagraphSize,
+  );
+});
+
+test('chooses a smaller size under a larger system font scale', () => {
+  const unscaledSize = getFittingFontSize([createText(40)], PHONE_TEXT_AREA, 1);
+
+  expect(getFittingFontSize([createText(40)], PHONE_TEXT_AREA, 1.4)).toBeLessThan(unscaledSize);
+});
+
+test('returns the minimum before the area is measured', () => {
+  expect(getFittingFontSize(['salam'], { width: 0, height: 0 }, 1)).toBe(MIN_FONT_SIZE);
+});

@@ -1,0 +1,157 @@
+import { act, screen } from '@testing-library/react-native';
+
+import en from '../../../src/locales/en.json';
+import {
+  advanceTime,
+  changeAppState,
+  getButton,
+  holdMicrophone,
+  pressButton,
+  settleApp,
+  speakLine,
+} from '../../support/appDriver';
+import {
+  COUNTERPART_MICROPHONE,
+  getActivePlayers,
+  getHalf,
+  openMode,
+  pressButtonWithin,
+  SLOW_RESPONSE_MS,
+  USER_MICROPHONE,
+} from '../../support/conversationDriver';
+import { audioState, CLIP_DURATION_MS } from '../../support/expoAudioMock';
+import { createErrorResponse, createHtmlResponse } from '../../support/mockBackend';
+import { readTranslationsUsed, type TestDevice } from '../../support/testDevice';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await openMode('Face to face');
+});
+
+describe('replay', () => {
+  beforeEach(async () => {
+    await speakLine(USER_MICROPHONE);
+    await advanceTime(CLIP_DURATION_MS);
+  });
+
+  test.each(['English', 'Darija'])('takes one tap on the %s half', async (languageName) => {
+    await pressButtonWithin(getHalf(languageName), 'Replay');
+
+    expect(getActivePlayers()).toMatchObject([{ playbackRate: 1 }]);
+  });
+
+  test('at half speed keeps the pitch for the counterpart', async () => {
+    await pressButtonWithin(getHalf('Darija'), 'Replay at half speed');
+
+    expect(getActivePlayers()).toMatchObject([{ playbackRate: 0.5, shouldCorrectPitch: true }]);
+  });
+
+  test('sends no request and is not counted', async () => {
+    device.backend.fetch.mockClear();
+
+    await pressButtonWithin(getHalf('English'), 'Replay');
+
+    expect(device.backend.fetch).not.toHaveBeenCalled();
+    expect(await readTranslationsUsed(device)).toBe(1);
+  });
+
+  test('replaces the playback in progress', async () => {
+    await pressButtonWithin(getHalf('English'), 'Replay');
+
+    await pressButton('Replay at half speed');
+
+    expect(getActivePlayers()).toMatchObject([{ playbackRate: 0.5 }]);
+  });
+
+  test('is disabled while someone records', async () => {
+    await holdMicrophone(COUNTERPART_MICROPHONE);
+
+    expect(getHalf('English').getByRole('button', { name: 'Replay' })).toBeDisabled();
+    expect(getButton('Replay at half speed')).toBeDisabled();
+  });
+});
+
+describe('missing audio', () => {
+  test('is fetched again by Replay without counting', async () => {
+    device.backend.audio.mockRejectedValueOnce(new Error('Connection reset'));
+    await speakLine(USER_MICROPHONE);
+
+    await pressButtonWithin(getHalf('English'), 'Replay');
+
+    expect(getActivePlayers()).toHaveLength(1);
+    expect(await readTranslationsUsed(device)).toBe(1);
+  });
+
+  test('is synthesized from the Arabic script when its URL has expired', async () => {
+    device.backend.audio.mockResolvedValueOnce(createErrorResponse(404, 'not_found'));
+
+    await speakLine(USER_MICROPHONE);
+
+    expect(device.backend.synthesize.mock.calls).toEqual([[{ text: 'بشحال هادا؟', lang: 'ar-MA' }]]);
+    expect(getActivePlayers()).toHaveLength(1);
+  });
+
+  test("is not replaced by a captive portal's page", async () => {
+    device.backend.audio.mockResolvedValueOnce(createHtmlResponse());
+
+    await speakLine(USER_MICROPHONE);
+
+    expect(await device.services.audioFiles.listPaths()).toEqual([expect.stringMatching(/^recordings\//)]);
+  });
+});
+
+describe('audio that arrives late', () => {
+  beforeEach(async () => {
+    device.backend.delaysMs.audio = SLOW_RESPONSE_MS;
+    await speakLine(USER_MICROPHONE);
+  });
+
+  // A pending download would otherwise finish, and play, in the next test.
+  afterEach(() => advanceTime(SLOW_RESPONSE_MS));
+
+  test('does not delay the reply', () => {
+    expect(getButton(COUNTERPART_MICROPHONE)).toBeEnabled();
+  });
+
+  test('does not play into the next recording', async () => {
+    await holdMicrophone(COUNTERPART_MICROPHONE, SLOW_RESPONSE_MS);
+
+    expect(audioState.players).toEqual([]);
+  });
+
+  test('does not play after the conversation ends', async () => {
+    await pressButton('End conversation');
+    await advanceTime(SLOW_RESPONSE_MS);
+
+    expect(audioState.players).toEqual([]);
+  });
+});
+
+describe('in the background', () => {
+  test('playback stops', async () => {
+    await speakLine(USER_MICROPHONE);
+
+    await changeAppState('background');
+
+    expect(audioState.players).toMatchObject([{ isPlaying: false }]);
+  });
+
+  test('a translation that arrives is not spoken', async () => {
+    await holdMicrophone(USER_MICROPHONE);
+
+    await changeAppState('background');
+
+    expect(getHalf('Darija').getByText('bshhal hada?')).toBeOnTheScreen();
+    expect(audioState.players).toEqual([]);
+  });
+});
+
+test('reports audio that the phone cannot decode', async () => {
+  await speakLine(USER_MICROPHONE);
+
+  act(() => audioState.players[0]?.emitStatus({ error: 'Source error' }));
+  await settleApp();
+
+  expect(screen.getByText(en.errors.playback)).toBeOnTheScreen();
+});

@@ -1,0 +1,224 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import type { MeasureOnSuccessCallback } from 'react-native';
+
+import en from '../../../src/locales/en.json';
+import {
+  advanceTime,
+  getButton,
+  holdMicrophone,
+  pressButton,
+  settleApp,
+  speakLine,
+} from '../../support/appDriver';
+import {
+  COUNTERPART_MICROPHONE,
+  DARIJA_TEXT,
+  getHalf,
+  openMode,
+  readStoredLines,
+  USER_MICROPHONE,
+} from '../../support/conversationDriver';
+import { audioState } from '../../support/expoAudioMock';
+import type { TestDevice } from '../../support/testDevice';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual<object>('expo-haptics'), impactAsync: jest.fn() }));
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await openMode('Face to face');
+  jest.mocked(impactAsync).mockReset().mockResolvedValue();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+describe('holding a microphone', () => {
+  test('gives one haptic', async () => {
+    await holdMicrophone(USER_MICROPHONE);
+
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('disables only the other microphone', async () => {
+    await holdMicrophone(USER_MICROPHONE);
+
+    expect(getButton(COUNTERPART_MICROPHONE)).toBeDisabled();
+    expect(getButton(USER_MICROPHONE)).toBeEnabled();
+  });
+
+  test('tells the counterpart in Darija that the traveler is speaking', async () => {
+    await holdMicrophone(USER_MICROPHONE);
+
+    expect(getHalf('Darija').getByText(DARIJA_TEXT.otherIsSpeaking)).toBeOnTheScreen();
+  });
+
+  test('keeps recording when the finger drifts to the far corner of the screen', async () => {
+    // Pressable compares each touch with the bounds that it measures on the event's target.
+    const currentTarget = {
+      measure: (onSuccess: MeasureOnSuccessCallback) => onSuccess(0, 0, 84, 84, 150, 700),
+    };
+    const touchEvent = { currentTarget, persist: jest.fn() };
+    const microphone = getButton(USER_MICROPHONE);
+    fireEvent(microphone, 'responderGrant', { ...touchEvent, nativeEvent: { pageX: 190, pageY: 740 } });
+
+    fireEvent(microphone, 'responderMove', { ...touchEvent, nativeEvent: { pageX: 0, pageY: 0 } });
+    await advanceTime(1000);
+
+    expect(device.audioRecorder.isRecording).toBe(true);
+  });
+
+  test('shows the elapsed time to the speaker', async () => {
+    await holdMicrophone(USER_MICROPHONE, 3200);
+
+    expect(getHalf('English').getByRole('timer')).toHaveTextContent('0:03');
+  });
+
+  test.each([
+    [49_200, '0:49'],
+    [50_200, '10'],
+    [59_200, '1'],
+  ])('counts down only in the last 10 s: %i ms shows "%s"', async (durationMs, expectedText) => {
+    await holdMicrophone(USER_MICROPHONE, durationMs);
+
+    expect(screen.getByRole('timer')).toHaveTextContent(expectedText);
+  });
+
+  test('leaves the last translation for the listener to read', async () => {
+    await speakLine(USER_MICROPHONE);
+
+    await holdMicrophone(USER_MICROPHONE);
+
+    expect(getHalf('Darija').getByText('bshhal hada?')).toBeOnTheScreen();
+  });
+
+  test("updates the level meter without rendering the listener's line again", async () => {
+    await speakLine(USER_MICROPHONE);
+    await holdMicrophone(USER_MICROPHONE);
+    // Each render creates a new props object.
+    const initialProps = getHalf('Darija').getByText('bshhal hada?').props;
+
+    await advanceTime(2200);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:03');
+    expect(getHalf('Darija').getByText('bshhal hada?').props).toBe(initialProps);
+  });
+});
+
+describe('an empty recording', () => {
+  test.each([
+    ['English', USER_MICROPHONE, en.conversation.holdLonger],
+    ['Darija', COUNTERPART_MICROPHONE, DARIJA_TEXT.holdLonger],
+  ])('asks the %s speaker in their language to keep holding', async (languageName, microphoneName, hint) => {
+    await speakLine(microphoneName, 300);
+
+    expect(getHalf(languageName).getByText(hint)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [490, 0],
+    [510, 1],
+  ])('is one under 0.5 s: %i ms sends %i requests', async (durationMs, expectedRequestCount) => {
+    await speakLine(USER_MICROPHONE, durationMs);
+
+    expect(device.backend.transcribe).toHaveBeenCalledTimes(expectedRequestCount);
+  });
+
+  test('is also a file of zero bytes', async () => {
+    audioState.recordedByteCount = 0;
+
+    await speakLine(USER_MICROPHONE);
+
+    expect(device.backend.fetch).not.toHaveBeenCalled();
+    expect(screen.getByText(en.conversation.holdLonger)).toBeOnTheScreen();
+  });
+
+  test('leaves no line and no file', async () => {
+    await speakLine(USER_MICROPHONE, 300);
+
+    expect(await readStoredLines(device)).toEqual([]);
+    expect([...device.disk.keys()]).toEqual([]);
+  });
+
+  test('has a hint that the next line clears', async () => {
+    await speakLine(USER_MICROPHONE, 300);
+
+    await speakLine(USER_MICROPHONE);
+
+    expect(screen.queryByText(en.conversation.holdLonger)).not.toBeOnTheScreen();
+  });
+});
+
+describe('a phone call', () => {
+  test('that pauses the recorder submits what was said', async () => {
+    await holdMicrophone(USER_MICROPHONE, 3000);
+
+    device.audioRecorder.isRecording = false;
+    await settleApp();
+
+    expect(getHalf('Darija').getByText('bshhal hada?')).toBeOnTheScreen();
+  });
+
+  test('that stops the recorder submits what was said', async () => {
+    await holdMicrophone(USER_MICROPHONE, 3000);
+
+    await device.audioRecorder.stop();
+    await settleApp();
+
+    expect(getHalf('Darija').getByText('bshhal hada?')).toBeOnTheScreen();
+  });
+
+  test('that holds the microphone is reported as an unavailable microphone', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(device.audioRecorder, 'prepareToRecordAsync').mockRejectedValueOnce(new Error('Session busy'));
+
+    await speakLine(USER_MICROPHONE);
+
+    expect(getHalf('English').getByText(en.conversation.microphoneUnavailable)).toBeOnTheScreen();
+    expect(getButton(USER_MICROPHONE)).toBeEnabled();
+  });
+});
+
+describe.each([
+  ['VoiceOver', 'accessibilityTap'],
+  ['TalkBack', 'accessibilityAction'],
+])('with %s', (_screenReaderName, eventName) => {
+  async function activateMicrophone() {
+    fireEvent(getButton(USER_MICROPHONE), eventName, { nativeEvent: { actionName: 'activate' } });
+    await advanceTime(1000);
+  }
+
+  test('one activation keeps recording', async () => {
+    await activateMicrophone();
+
+    expect(device.audioRecorder.isRecording).toBe(true);
+  });
+
+  test('a second activation submits the recording', async () => {
+    await activateMicrophone();
+    await activateMicrophone();
+
+    expect(getHalf('Darija').getByText('bshhal hada?')).toBeOnTheScreen();
+  });
+});
+
+describe('ending the conversation', () => {
+  test('while recording stops the recorder and uploads nothing', async () => {
+    await holdMicrophone(USER_MICROPHONE);
+
+    await pressButton('End conversation');
+
+    expect(device.audioRecorder.isRecording).toBe(false);
+    expect(device.backend.fetch).not.toHaveBeenCalled();
+  });
+
+  test('deletes the recordings and keeps the spoken translations', async () => {
+    await speakLine(USER_MICROPHONE);
+
+    await pressButton('End conversation');
+
+    expect(await device.services.audioFiles.listPaths()).toEqual([expect.stringMatching(/^audio\//)]);
+  });
+});
