@@ -20,7 +20,7 @@ export function UserLanguageGrid() {
           onPress={() => settingsStore.setState(applyUserLanguage(settings, language))}
           style={styles.option}
         >
-          <AppText weight="semibold" isCentered>
+          <AppText weight="semibold" numberOfLines={1} adjustsFontSizeToFit isCentered>
             {INTERFACE_LANGUAGES[language].nativeName}
           </AppText>
         </OptionCard>
@@ -31,5 +31,5 @@ export function UserLanguageGrid() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  option: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 8 },
+  option: { flexGrow: 1, flexBasis: '48%', paddingHorizontal: 8 },
 });
