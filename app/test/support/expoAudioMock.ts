@@ -125,6 +125,7 @@ export class MockAudioRecorder {
       durationMillis,
       metering: -20,
       canRecord: this.isPrepared,
+      mediaServicesDidReset: false,
       url: this.uri,
     };
   }
