@@ -13,30 +13,53 @@ export interface HistoryEntry {
 
 type HistoryRow = Conversation & { lineCount: number; previewRowId: number };
 
+interface HistorySearch {
+  column: 'searchText' | 'searchKey';
+  lineTerm: string | null;
+  titleTerm: string | null;
+  excludedIds: string[];
+  limit: number;
+}
+
+/** Reads `conversationsByStart` until the page is full. SQLite runs the `IN` subquery at most once. */
+function selectMatchingRows(database: Database, search: HistorySearch): Promise<HistoryRow[]> {
+  const { column, lineTerm, titleTerm, excludedIds, limit } = search;
+  return database.getAllAsync(
+    `SELECT ${CONVERSATION_COLUMNS}, (SELECT count(*) ${FROM_READY_LINES}) AS lineCount,
+       coalesce(
+         (SELECT min(rowid) FROM lines WHERE conversationId = conversations.id AND instr(${column}, nullif(?, ''))),
+         (SELECT min(rowid) ${FROM_READY_LINES})
+       ) AS previewRowId
+     FROM conversations
+     WHERE (instr(searchText, ?) OR id IN (SELECT conversationId FROM lines WHERE instr(${column}, ?)))
+       AND id NOT IN (SELECT value FROM json_each(?))
+       AND EXISTS (SELECT 1 ${FROM_READY_LINES})
+     ORDER BY startedAt DESC LIMIT ?`,
+    [lineTerm, titleTerm, lineTerm, JSON.stringify(excludedIds), limit],
+  );
+}
+
 /** Conversations with a ready line, newest first. Exact matches precede matches of another Darija spelling. */
 export async function selectHistory(
   database: Database,
   { query, limit }: { query: string; limit: number },
 ): Promise<HistoryEntry[]> {
   const { text, key } = createSearchArguments(query);
-  const rows = await database.getAllAsync<HistoryRow>(
-    `WITH matches AS (
-       SELECT conversationId, min(iif(instr(searchText, ?), rowid, NULL)) AS exactRowId, min(rowid) AS anyRowId
-       FROM lines NOT INDEXED
-       WHERE ? != '' AND (instr(searchText, ?) OR instr(searchKey, ?))
-       GROUP BY conversationId
-     ), page AS (
-       SELECT conversations.*, coalesce(exactRowId, anyRowId) AS matchRowId,
-         instr(searchText, ?) OR exactRowId IS NOT NULL AS isExact
-       FROM conversations LEFT JOIN matches ON matches.conversationId = conversations.id
-       WHERE (isExact OR anyRowId IS NOT NULL) AND EXISTS (SELECT 1 ${FROM_READY_LINES})
-       ORDER BY isExact DESC, startedAt DESC LIMIT ?
-     )
-     SELECT ${CONVERSATION_COLUMNS}, (SELECT count(*) ${FROM_READY_LINES}) AS lineCount,
-       coalesce(matchRowId, (SELECT min(rowid) ${FROM_READY_LINES})) AS previewRowId
-     FROM page AS conversations ORDER BY isExact DESC, startedAt DESC`,
-    [text, text, text, key, text, limit],
-  );
+  const exactRows = await selectMatchingRows(database, {
+    column: 'searchText',
+    lineTerm: text,
+    titleTerm: text,
+    excludedIds: [],
+    limit,
+  });
+  const spellingRows = await selectMatchingRows(database, {
+    column: 'searchKey',
+    lineTerm: key,
+    titleTerm: null,
+    excludedIds: exactRows.map((row) => row.id),
+    limit: limit - exactRows.length,
+  });
+  const rows = [...exactRows, ...spellingRows];
 
   const previewLines = await selectLinesByRowId(
     database,

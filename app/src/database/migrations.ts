@@ -38,7 +38,8 @@ const MIGRATIONS = [
     errorCode TEXT,
     createdAt INTEGER NOT NULL
   );
-  CREATE INDEX linesByConversation ON lines (conversationId, status);
+  -- With the search columns in the index, a search does not read the much wider table rows.
+  CREATE INDEX linesByConversation ON lines (conversationId, status, searchText, searchKey);
 
   CREATE TRIGGER updateConversationTimestamp AFTER INSERT ON lines BEGIN
     UPDATE conversations SET updatedAt = NEW.createdAt WHERE id = NEW.conversationId;
@@ -58,7 +59,7 @@ const MIGRATIONS = [
     fromLineId TEXT REFERENCES lines (id) ON DELETE SET NULL,
     UNIQUE (sourceText, targetTextArabic, targetLang)
   );
-  CREATE INDEX phrasesByCreation ON phrases (createdAt);
+  CREATE INDEX phrasesByCreation ON phrases (createdAt, searchText, searchKey);
   CREATE INDEX phrasesByLine ON phrases (fromLineId);
   `,
 ];
@@ -66,6 +67,8 @@ const MIGRATIONS = [
 export async function migrateDatabase(database: Database): Promise<void> {
   // expo-sqlite leaves foreign keys off, and the setting lasts for one connection.
   await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  // Each search scans an index, which outgrows the default 2 MB page cache. A negative size is in KiB.
+  await database.execAsync('PRAGMA cache_size = -16000');
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = row?.user_version ?? 0;
 

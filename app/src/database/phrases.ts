@@ -2,7 +2,7 @@ import type { TargetVariety } from '@wakha/contract';
 import { z } from 'zod';
 
 import type { Phrase, PhraseText } from '../domain/models';
-import type { Database } from './Database';
+import type { Database, SqlValue } from './Database';
 import { createSearchArguments, createSearchColumns, insertRow } from './statements';
 
 const PHRASE_COLUMNS =
@@ -39,15 +39,26 @@ export async function insertPhrase(database: Database, phrase: Phrase): Promise<
 export async function selectPhrases(database: Database, filter: PhraseFilter): Promise<Phrase[]> {
   const { query = '', tag = null, targetLang = null, limit } = filter;
   const { text, key } = createSearchArguments(query);
-  const rows = await database.getAllAsync<PhraseRow>(
-    `SELECT ${PHRASE_COLUMNS} FROM phrases
-     WHERE (instr(searchText, ?) OR instr(searchKey, ?))
-       AND targetLang = coalesce(?, targetLang)
-       AND (? IS NULL OR ? IN (SELECT value FROM json_each(tags)))
-     ORDER BY instr(searchText, ?) > 0 DESC, createdAt DESC LIMIT ?`,
-    [text, key, targetLang, tag, tag, text, limit],
+
+  // Ranking in one query would sort every match. Each of these reads `phrasesByCreation` until the page is full.
+  function selectMatchingRows(condition: string, terms: SqlValue[], rowLimit: number): Promise<PhraseRow[]> {
+    return database.getAllAsync(
+      `SELECT ${PHRASE_COLUMNS} FROM phrases
+       WHERE ${condition}
+         AND targetLang = coalesce(?, targetLang)
+         AND (? IS NULL OR ? IN (SELECT value FROM json_each(tags)))
+       ORDER BY createdAt DESC LIMIT ?`,
+      [...terms, targetLang, tag, tag, rowLimit],
+    );
+  }
+
+  const exactRows = await selectMatchingRows('instr(searchText, ?)', [text], limit);
+  const spellingRows = await selectMatchingRows(
+    'instr(searchKey, ?) AND NOT instr(searchText, ?)',
+    [key, text],
+    limit - exactRows.length,
   );
-  return rows.map(parsePhraseRow);
+  return [...exactRows, ...spellingRows].map(parsePhraseRow);
 }
 
 export async function selectPhraseByText(database: Database, text: PhraseText): Promise<Phrase | null> {
