@@ -7,9 +7,10 @@ export async function encodeMp3(wav: Buffer, signal: AbortSignal): Promise<Buffe
     [
       ...['-f', 'wav', '-i', 'pipe:0'],
       ...['-ac', '1', '-ar', '24000', '-c:a', 'libmp3lame', '-b:a', '32k'],
-      ...['-id3v2_version', '0', '-f', 'mp3', 'pipe:1'],
+      ...['-id3v2_version', '0', '-f', 'mp3', '-flush_packets', '0', 'pipe:1'],
     ],
-    { input: wav, signal },
+    // Under overload, a line that is already translated finishes before a new upload is decoded.
+    { input: wav, priority: 1, signal },
   );
   if (!mp3?.length)
     throw new ApiError('upstream_error', 'The synthesis server returned no decodable WAV audio');

@@ -1,19 +1,26 @@
 import { availableParallelism } from 'node:os';
 
 import { execa } from 'execa';
-import pLimit from 'p-limit';
+import PQueue from 'p-queue';
 
 import { ApiError } from '../ApiError';
 
 // ffmpeg is CPU-bound, so more processes than cores would only add memory. The adapter limits bound this queue.
-const enqueueProcess = pLimit(availableParallelism());
+const processQueue = new PQueue({ concurrency: availableParallelism() });
+
+interface FfmpegOptions {
+  input?: Buffer;
+  /** A queued process with a higher value starts first. */
+  priority?: number;
+  signal: AbortSignal;
+}
 
 /** Returns ffmpeg's standard output, or null when ffmpeg rejects the input. */
 export async function runFfmpeg(
   ffmpegArguments: string[],
-  { input, signal }: { input?: Buffer; signal: AbortSignal },
+  { input, priority = 0, signal }: FfmpegOptions,
 ): Promise<Buffer | null> {
-  const result = await enqueueProcess(() => {
+  function startProcess() {
     signal.throwIfAborted();
     return execa('ffmpeg', ['-nostdin', '-loglevel', 'quiet', ...ffmpegArguments], {
       input,
@@ -23,7 +30,9 @@ export async function runFfmpeg(
       killSignal: 'SIGKILL',
       reject: false,
     });
-  });
+  }
+
+  const result = await processQueue.add(startProcess, { priority });
   signal.throwIfAborted();
 
   if (result.exitCode === undefined) {
