@@ -27,10 +27,14 @@ function parsePhraseRow(row: PhraseRow): Phrase {
 export async function insertPhrase(database: Database, phrase: Phrase): Promise<void> {
   const { sourceText, targetTextArabic, targetTextLatin } = phrase;
   const searchColumns = createSearchColumns([sourceText, targetTextArabic, targetTextLatin], targetTextLatin);
+  // The line can be deleted while the phrase's audio downloads.
+  const [line] = await database.getAllAsync<{ id: string }>('SELECT id FROM lines WHERE id = ?', [
+    phrase.fromLineId,
+  ]);
   await insertRow(
     database,
     'phrases',
-    { ...phrase, ...searchColumns, tags: JSON.stringify(phrase.tags) },
+    { ...phrase, ...searchColumns, fromLineId: line?.id ?? null, tags: JSON.stringify(phrase.tags) },
     'ignore',
   );
 }

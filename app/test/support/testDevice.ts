@@ -1,5 +1,4 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { AudioRecorder } from 'expo-audio';
 
 import { devicePlayer } from '../../src/services/audio/devicePlayer';
 import { createDeviceRecorder } from '../../src/services/audio/deviceRecorder';
@@ -20,7 +19,7 @@ export async function createTestDevice({ settings, translationsUsed = 0 }: Devic
   const audioRecorder = new MockAudioRecorder(memory.disk);
   const services: Services = {
     ...memory.services,
-    recorder: createDeviceRecorder(audioRecorder as unknown as AudioRecorder),
+    recorder: createDeviceRecorder(audioRecorder),
     player: devicePlayer,
   };
 

@@ -4,6 +4,7 @@ import { selectUnreferencedPaths } from '../../../src/database/audioPaths';
 import { selectPhrases } from '../../../src/database/phrases';
 import { isLineInProgress } from '../../../src/domain/conversation/session';
 import { FREE_DAILY_LIMIT } from '../../../src/domain/usage';
+import { BackendError } from '../../../src/services/backendClient';
 import { readStoredLines } from '../../support/conversationDriver';
 import { readTranslationsUsed } from '../../support/testDevice';
 import {
@@ -130,5 +131,10 @@ describe('after any sequence of commands', () => {
       await relaunchRuntime(simulation, 'face');
 
       expect(await selectUnreferencedPaths(database, await services.audioFiles.listPaths())).toEqual([]);
+    }));
+
+  test('only backend failures have been reported to the user', () =>
+    checkProperty(({ observations }) => {
+      expect(observations.errors.filter((error) => !(error instanceof BackendError))).toEqual([]);
     }));
 });
