@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
+import { PBXCopyFilesBuildPhase, PBXNativeTarget, PBXResourcesBuildPhase, XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
 import { z } from 'zod';
 
@@ -135,6 +135,14 @@ describe('keyboard extension', () => {
     const sourceGroups = getTarget('WakhaKeyboard').props.fileSystemSynchronizedGroups;
 
     expect(sourceGroups?.map((group) => group.props.path)).toEqual(['keyboard']);
+  });
+
+  test('copies its data files to the bundle root, where KeyboardData.swift reads them', () => {
+    const { buildPhases, fileSystemSynchronizedGroups } = getTarget('WakhaKeyboard').props;
+
+    expect(buildPhases.some((phase) => PBXResourcesBuildPhase.is(phase))).toBe(true);
+    // Xcode flattens every subdirectory that `explicitFolders` does not list.
+    expect(fileSystemSynchronizedGroups?.flatMap((group) => group.props.explicitFolders)).toEqual([]);
   });
 
   test('has the identifier from which KeyboardStorage.swift derives the App Group', () => {
