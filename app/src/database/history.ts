@@ -1,6 +1,6 @@
 import type { Conversation, Line } from '../domain/models';
 import { CONVERSATION_COLUMNS, FROM_READY_LINES } from './conversations';
-import type { Database } from './Database';
+import type { Database, SqlValue } from './Database';
 import { selectLinesByRowId } from './lines';
 import { createSearchArguments } from './statements';
 
@@ -13,31 +13,7 @@ export interface HistoryEntry {
 
 type HistoryRow = Conversation & { lineCount: number; previewRowId: number };
 
-interface HistorySearch {
-  column: 'searchText' | 'searchKey';
-  lineTerm: string | null;
-  titleTerm: string | null;
-  excludedIds: string[];
-  limit: number;
-}
-
-/** Reads `conversationsByStart` until the page is full. SQLite runs the `IN` subquery at most once. */
-function selectMatchingRows(database: Database, search: HistorySearch): Promise<HistoryRow[]> {
-  const { column, lineTerm, titleTerm, excludedIds, limit } = search;
-  return database.getAllAsync(
-    `SELECT ${CONVERSATION_COLUMNS}, (SELECT count(*) ${FROM_READY_LINES}) AS lineCount,
-       coalesce(
-         (SELECT min(rowid) FROM lines WHERE conversationId = conversations.id AND instr(${column}, nullif(?, ''))),
-         (SELECT min(rowid) ${FROM_READY_LINES})
-       ) AS previewRowId
-     FROM conversations
-     WHERE (instr(searchText, ?) OR id IN (SELECT conversationId FROM lines WHERE instr(${column}, ?)))
-       AND id NOT IN (SELECT value FROM json_each(?))
-       AND EXISTS (SELECT 1 ${FROM_READY_LINES})
-     ORDER BY startedAt DESC LIMIT ?`,
-    [lineTerm, titleTerm, lineTerm, JSON.stringify(excludedIds), limit],
-  );
-}
+const FIRST_LINE_QUERY = 'SELECT min(rowid) FROM lines WHERE conversationId = conversations.id';
 
 /** Conversations with a ready line, newest first. Exact matches precede matches of another Darija spelling. */
 export async function selectHistory(
@@ -45,20 +21,34 @@ export async function selectHistory(
   { query, limit }: { query: string; limit: number },
 ): Promise<HistoryEntry[]> {
   const { text, key } = createSearchArguments(query);
-  const exactRows = await selectMatchingRows(database, {
-    column: 'searchText',
-    lineTerm: text,
-    titleTerm: text,
-    excludedIds: [],
+
+  // Ranking in one query would sort every match. This reads `conversationsByStart` until the page is full.
+  function selectMatchingRows(condition: string, terms: SqlValue[], rowLimit: number): Promise<HistoryRow[]> {
+    return database.getAllAsync(
+      `SELECT ${CONVERSATION_COLUMNS}, (SELECT count(*) ${FROM_READY_LINES}) AS lineCount,
+         coalesce(
+           (${FIRST_LINE_QUERY} AND instr(searchText, nullif(?, ''))),
+           (${FIRST_LINE_QUERY} AND instr(searchKey, ?)),
+           (SELECT min(rowid) ${FROM_READY_LINES})
+         ) AS previewRowId
+       FROM conversations
+       WHERE (${condition}) AND EXISTS (SELECT 1 ${FROM_READY_LINES})
+       ORDER BY startedAt DESC LIMIT ?`,
+      [text, key, ...terms, rowLimit],
+    );
+  }
+
+  const exactRows = await selectMatchingRows(
+    'instr(searchText, ?) OR id IN (SELECT conversationId FROM lines WHERE instr(searchText, ?))',
+    [text, text],
     limit,
-  });
-  const spellingRows = await selectMatchingRows(database, {
-    column: 'searchKey',
-    lineTerm: key,
-    titleTerm: null,
-    excludedIds: exactRows.map((row) => row.id),
-    limit: limit - exactRows.length,
-  });
+  );
+  const spellingRows = await selectMatchingRows(
+    `id IN (SELECT conversationId FROM lines WHERE instr(searchKey, ?))
+       AND id NOT IN (SELECT value FROM json_each(?))`,
+    [key, JSON.stringify(exactRows.map((row) => row.id))],
+    limit - exactRows.length,
+  );
   const rows = [...exactRows, ...spellingRows];
 
   const previewLines = await selectLinesByRowId(
