@@ -8,6 +8,8 @@ const LETTER_PATTERNS: Record<Script, RegExp> = {
 /** The minimum fraction of words in each script. Arabic text can hold Latin names, codes and French words. */
 const MIN_WORD_RATIOS: Record<Script, number> = { arabic: 0.25, latin: 0.9 };
 
+const NUMERIC_TEXT_PATTERN = /^(?=.*\p{Nd})[\p{Nd}\p{Sc}\s.,،٫٬:/+%٪¿?؟¡!–-]+$/u;
+
 export function hasLetters(text: string): boolean {
   return /\p{L}/u.test(text);
 }
@@ -24,7 +26,7 @@ export function splitWords(text: string): string[] {
 /** True when enough words of `text` are in `script`. A number without words is valid in either script. */
 export function isWrittenInScript(text: string, script: Script): boolean {
   const words = splitWords(text);
-  if (words.length === 0) return /\p{Nd}/u.test(text);
+  if (words.length === 0) return NUMERIC_TEXT_PATTERN.test(text);
   return words.filter((word) => hasScript(word, script)).length / words.length >= MIN_WORD_RATIOS[script];
 }
 

@@ -7,6 +7,9 @@ import { replaceTextingDigits } from '../language/textingSpelling';
 // Servers apply `pattern` to the raw JSON string. Without this alternative a quotation mark would end the value early.
 const JSON_ESCAPE_SOURCE = String.raw`[\\]["n]`;
 
+/** Fits a phone number. Without a limit, a model that may not start in Latin letters repeats digits until truncation. */
+const MAX_LEADING_NON_LETTERS = 24;
+
 const textSchema = z
   .string()
   .trim()
@@ -15,7 +18,7 @@ const textSchema = z
 // The patterns constrain generation only. The guards validate the script, also for a server that ignores `pattern`.
 /** The first letter, if any, is Arabic. Latin letters may follow, for codes and names. */
 const arabicSchema = textSchema.meta({
-  pattern: String.raw`^([ !#-@«“،؟]|${JSON_ESCAPE_SOURCE})*([ء-يپچڤڭگݣ]([^"\\\x00-\x1f]|${JSON_ESCAPE_SOURCE})*)?$`,
+  pattern: String.raw`^([ !#-@«“،؟]|${JSON_ESCAPE_SOURCE}){0,${MAX_LEADING_NON_LETTERS}}([ء-يپچڤڭگݣ]([^"\\\x00-\x1f]|${JSON_ESCAPE_SOURCE})*)?$`,
 });
 /** Lowercase letters, digits and punctuation. */
 const transliterationSchema = textSchema.meta({

@@ -21,6 +21,7 @@ describe('script', () => {
     ['Arabic letters in the transliteration', { arabic: 'الساروت', latin: 'الساروت' }],
     ['a third script', { arabic: '钥匙', latin: 'ssarut' }],
     ['only punctuation', { arabic: '؟', latin: '?' }],
+    ['digits and symbols that are not a number', { arabic: "3'3'3'3'", latin: 'ssarut' }],
   ])('rejects %s', (_description, fields) => {
     expect(getFailureKind(createEnglishRequest('The key'), fields)).toBe('wrong_script');
   });
@@ -43,8 +44,8 @@ describe('script', () => {
     expect(getFailureKind(createEnglishRequest('The air conditioning broke'), fields)).toBeNull();
   });
 
-  test('accepts digits as the whole translation of a number', () => {
-    expect(getFailureKind(createEnglishRequest('Fifty'), { arabic: '50', latin: '50' })).toBeNull();
+  test.each(['50', '50 €?', '50%'])('accepts %s as the whole translation of a number', (text) => {
+    expect(getFailureKind(createEnglishRequest('Fifty'), { arabic: text, latin: text })).toBeNull();
   });
 });
 

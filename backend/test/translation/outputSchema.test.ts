@@ -29,6 +29,7 @@ test.each([
 test.each([
   ['arabic', '150 درهم، صافي؟'],
   ['arabic', 'الكود هو Riad2027'],
+  ['arabic', '+212 6 12 34 56 70 هي النمرة'],
   ['arabic', String.raw`قال \"واخا\"`],
   ['latin', "ne'tik 12.50, safi?"],
   ['latin', 'la chambre est prête'],
@@ -38,6 +39,7 @@ test.each([
 
 test.each([
   ['arabic', 'The key'],
+  ['arabic', '0'.repeat(25)],
   ['arabic', 'قال "واخا"'],
   ['latin', 'الساروت'],
   ['latin', 'Ssarut'],
