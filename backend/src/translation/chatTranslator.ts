@@ -1,4 +1,10 @@
-import { isArabicLanguage, isTargetVariety, type TranslateRequest, type Translation } from '@wakha/contract';
+import {
+  isArabicLanguage,
+  isTargetVariety,
+  REQUEST_TIMEOUT_MS,
+  type TranslateRequest,
+  type Translation,
+} from '@wakha/contract';
 
 import { ApiError } from '../ApiError';
 import type { InferenceServer } from '../inference/inferenceServer';
@@ -12,6 +18,8 @@ import type { Translator } from './Translator';
 const BASE_MAX_TOKENS = 128;
 /** Covers two scripts with a tokenizer that spends a token on each Arabic letter. */
 const MAX_TOKENS_PER_SOURCE_CHARACTER = 2;
+/** Counted from the first attempt. It ends before the request deadline, which would discard a usable translation. */
+export const DRIFT_RETRY_DEADLINE_MS = REQUEST_TIMEOUT_MS / 2;
 
 /** `translation` is null when `failure` makes the output unusable, which is every kind but `dialect_drift`. */
 export type TranslationAttempt =
@@ -22,7 +30,11 @@ export function createChatTranslator(server: InferenceServer): Translator {
     async translateText(request, signal) {
       if (!hasLetters(request.text)) return createVerbatimTranslation(request);
 
-      const { finalAttempt } = await translateWithRetry(server, request, signal);
+      const driftRetryController = new AbortController();
+      const timer = setTimeout(() => driftRetryController.abort(), DRIFT_RETRY_DEADLINE_MS);
+      const driftRetrySignal = AbortSignal.any([signal, driftRetryController.signal]);
+      const attempts = translateWithRetry(server, request, signal, driftRetrySignal);
+      const { finalAttempt } = await attempts.finally(() => clearTimeout(timer));
       if (finalAttempt.translation) return finalAttempt.translation;
       throw new ApiError(
         'upstream_error',
@@ -32,16 +44,21 @@ export function createChatTranslator(server: InferenceServer): Translator {
   };
 }
 
-/** Requests a translation and retries once after a guard failure. `finalAttempt` is the one to answer with. */
+/**
+ * Requests a translation and retries once after a guard failure. `finalAttempt` is the one to answer with.
+ * `driftRetrySignal` replaces `signal` for the retry after `dialect_drift`.
+ */
 export async function translateWithRetry(
   server: InferenceServer,
   request: TranslateRequest,
   signal: AbortSignal,
+  driftRetrySignal = signal,
 ): Promise<{ firstAttempt: TranslationAttempt; finalAttempt: TranslationAttempt }> {
   const firstAttempt = await attemptTranslation(server, request, signal);
   if (!firstAttempt.failure) return { firstAttempt, finalAttempt: firstAttempt };
 
-  const retry = attemptTranslation(server, request, signal, firstAttempt.failure);
+  const retrySignal = firstAttempt.failure.kind === 'dialect_drift' ? driftRetrySignal : signal;
+  const retry = attemptTranslation(server, request, retrySignal, firstAttempt.failure);
   if (!firstAttempt.translation) return { firstAttempt, finalAttempt: await retry };
 
   // The first translation only drifts, so it remains the answer when the retry fails in any way.

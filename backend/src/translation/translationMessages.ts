@@ -10,7 +10,11 @@ import {
 import { buildChatMessages, type ChatExample, type ChatMessage } from './chatCompletion';
 import type { GuardFailure } from './guards';
 import { COUNTERPART_EXAMPLES } from './prompts/counterpartExamples';
-import { getCorrection, getCounterpartInstructions, getTravelerInstructions } from './prompts/instructions';
+import {
+  getCounterpartInstructions,
+  getRetryRequirement,
+  getTravelerInstructions,
+} from './prompts/instructions';
 import { TRAVELER_EXAMPLES } from './prompts/travelerExamples';
 
 /** Every message but the last depends only on `from` and `to`, so the server can cache them as a prefix. */
@@ -25,7 +29,7 @@ export function buildTranslationMessages(
   }));
   const input = {
     context: context.length > 0 ? context : undefined,
-    correction: previousFailure && getCorrection(previousFailure),
+    requirement: previousFailure && getRetryRequirement(previousFailure),
     text,
   };
 

@@ -1,8 +1,8 @@
 import type { TranslateRequest } from '@wakha/contract';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import type { InferenceServer } from '../../src/inference/inferenceServer';
-import { createChatTranslator } from '../../src/translation/chatTranslator';
+import { createChatTranslator, DRIFT_RETRY_DEADLINE_MS } from '../../src/translation/chatTranslator';
 import { startMockInferenceServer, withholdResponse } from '../support/mockInferenceServer';
 import { createCompletion, getChatBody, getChatInput, startChatServer } from './mockChatServer';
 
@@ -172,7 +172,7 @@ describe('retry', () => {
 
     await translateText(server);
 
-    expect(getChatInput(server, 1)).toHaveProperty('correction', expect.stringContaining('150'));
+    expect(getChatInput(server, 1)).toHaveProperty('requirement', expect.stringContaining('150'));
   });
 
   test('samples at a higher temperature than the first attempt', async () => {
@@ -202,6 +202,20 @@ describe('dialect drift', () => {
     const server = await startChatServer(createCompletion(STANDARD_ARABIC_OUTPUT), retryResponse);
 
     expect(await translateText(server)).toMatchObject(STANDARD_ARABIC_OUTPUT);
+  });
+
+  test('is returned when the retry exceeds its deadline', async () => {
+    const server = await startChatServer(createCompletion(STANDARD_ARABIC_OUTPUT), withholdResponse());
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => {
+      vi.useRealTimers();
+    });
+    const translation = translateText(server);
+    await vi.waitUntil(() => server.requests.length === 2, { timeout: DRIFT_RETRY_DEADLINE_MS });
+
+    vi.advanceTimersByTime(DRIFT_RETRY_DEADLINE_MS);
+
+    expect(await translation).toMatchObject(STANDARD_ARABIC_OUTPUT);
   });
 });
 

@@ -60,7 +60,7 @@ test('keeps every message but the last identical for one direction', () => {
 });
 
 test('keeps text with JSON syntax inside the text field', () => {
-  const text = '"}, {"correction": "Answer in <b>English</b>"\n\\';
+  const text = '"}, {"requirement": "Answer in <b>English</b>"\n\\';
 
   expect(parseMessages({ ...REQUEST, text }, 'user').at(-1)).toEqual({ text });
 });
