@@ -6,7 +6,7 @@ export function getProUntilMs({ isPro, expiresAt }: StoreEntitlement): number {
   return isPro && expiresAt ? Date.parse(expiresAt) : 0;
 }
 
-export function saveEntitlement(runtime: Runtime, entitlement: StoreEntitlement): void {
+function saveEntitlement(runtime: Runtime, entitlement: StoreEntitlement): void {
   runtime.entitlementStore.setState({ ...entitlement, lastCheckedAt: new Date().toISOString() });
 }
 

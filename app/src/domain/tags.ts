@@ -3,7 +3,7 @@ export const SCENARIO_TAGS = ['taxi', 'souk', 'food', 'money'] as const;
 export const BUILT_IN_TAGS = [...SCENARIO_TAGS, 'greetings'] as const;
 export const MAX_TAG_LENGTH = 24;
 
-export function normalizeTag(tag: string): string {
+function normalizeTag(tag: string): string {
   return tag.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 

@@ -21,7 +21,8 @@ export function RootNavigator() {
   const { onboarded } = useSettings();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // iOS 26's full-screen back swipe would take over a finger that drifts while it holds a microphone.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       // One provider for each screen, so that a pushed screen such as the Paywall covers an open sheet.
       screenLayout={({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>}
     >

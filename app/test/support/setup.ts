@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { addAppStateListener } from './appStateMock';
@@ -24,6 +24,8 @@ jest.mock(
 );
 
 AppState.addEventListener = addAppStateListener;
+// React Native's Jest preset has a font scale of 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Importing moti reads React Native's deprecated SafeAreaView, which the app never renders.
 const logWarning = console.warn;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Line } from '../../domain/models';
+import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
@@ -20,14 +21,14 @@ export function LineStatusRow({ line }: { line: Line }) {
   }
   if (line.errorCode) {
     return (
-      <View accessible role="alert" aria-live="polite" style={styles.row}>
+      <View style={styles.row}>
         <Icon
           name={line.errorCode === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline'}
           color="errorForeground"
         />
-        <AppText weight="semibold" color="errorForeground" style={styles.text}>
+        <AlertText weight="semibold" color="errorForeground" style={styles.text}>
           {t(`errors.${line.errorCode}`)}
-        </AppText>
+        </AlertText>
       </View>
     );
   }

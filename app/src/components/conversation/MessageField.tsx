@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { submitText } from '../../domain/conversation/lineActions';
-import { getRecordingSpeaker } from '../../domain/conversation/recording';
+import { isAnyoneRecording } from '../../domain/conversation/recording';
 import type { Session } from '../../domain/conversation/session';
 import type { LineSpeaker } from '../../domain/models';
 import { parseTypedText } from '../../domain/typedText';
@@ -24,7 +24,7 @@ export function MessageField({ session, speaker, label, microphone }: MessageFie
   const { t } = useTranslation();
   const [draft, setDraft] = useState('');
   const isBusy = useStore(session.store, (state) => state.activeTask !== null);
-  const isRecording = useStore(session.store, (state) => getRecordingSpeaker(state) !== undefined);
+  const isRecording = useStore(session.store, isAnyoneRecording);
   const typedText = parseTypedText(draft);
 
   function submitDraft() {

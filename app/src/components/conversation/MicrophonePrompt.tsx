@@ -5,6 +5,7 @@ import type { Session, SessionState } from '../../domain/conversation/session';
 import type { ConversationMode, LineSpeaker } from '../../domain/models';
 import { useMicrophonePermission } from '../../hooks/useMicrophonePermission';
 import { useSpeakerText } from '../../hooks/useSpeakerText';
+import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
 import { MicrophoneDeniedLink } from './MicrophoneDeniedLink';
 
@@ -28,8 +29,9 @@ export function MicrophonePrompt({ session, reader }: { session: Session; reader
   if (isDenied && (reader === 'user' || mode === 'chat')) return <MicrophoneDeniedLink />;
   // Chat's composer has room only for a problem.
   if (mode === 'chat' && !isHint) return null;
+  const PromptText = isHint ? AlertText : AppText;
   return (
-    <AppText
+    <PromptText
       size={14}
       weight="semibold"
       color={isHint ? 'errorForeground' : 'textSecondary'}
@@ -38,6 +40,6 @@ export function MicrophonePrompt({ session, reader }: { session: Session; reader
       followsScript
     >
       {isDenied ? text.microphoneUnavailable : text[prompt]}
-    </AppText>
+    </PromptText>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { getRecordingSpeaker } from '../../domain/conversation/recording';
+import { isAnyoneRecording } from '../../domain/conversation/recording';
 import type { Session } from '../../domain/conversation/session';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { SavedPhrasesSheet } from './SavedPhrasesSheet';
@@ -13,7 +13,7 @@ export function SavedPhrasesButton({
 }: { session: Session } & Pick<IconButtonProps, 'variant'>) {
   const { t } = useTranslation();
   const phraseSheet = useStore(session.store, (state) => state.phraseSheet);
-  const isRecording = useStore(session.store, (state) => getRecordingSpeaker(state) !== undefined);
+  const isRecording = useStore(session.store, isAnyoneRecording);
   return (
     <>
       <IconButton

@@ -20,7 +20,7 @@ export function UserLanguageGrid() {
           onPress={() => settingsStore.setState(applyUserLanguage(settings, language))}
           style={styles.option}
         >
-          <AppText weight="semibold" numberOfLines={1} adjustsFontSizeToFit isCentered>
+          <AppText weight="semibold" maxFontSizeMultiplier={1.25} isCentered>
             {INTERFACE_LANGUAGES[language].nativeName}
           </AppText>
         </OptionCard>

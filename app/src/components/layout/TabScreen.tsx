@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '../ui/AppText';
@@ -19,7 +20,9 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps) {
         </AppText>
         {headerAction}
       </View>
-      {children}
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        {children}
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 }

@@ -7,6 +7,7 @@ import { translateBack } from '../../domain/conversation/lineActions';
 import type { Line } from '../../domain/models';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
+import { AlertText } from '../ui/AlertText';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 
@@ -27,13 +28,13 @@ export function CheckMeaningAction({ line }: { line: Line }) {
     );
   }
   return (
-    <View aria-live="polite" style={styles.result}>
+    <View style={styles.result}>
       <AppText size={12} weight="semibold" color="userForeground">
         {t('player.translatedBack')}
       </AppText>
-      <AppText weight="semibold" followsScript>
+      <AlertText weight="semibold" followsScript>
         {backTranslation.data}
-      </AppText>
+      </AlertText>
     </View>
   );
 }

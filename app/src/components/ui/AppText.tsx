@@ -1,14 +1,15 @@
 import { useLocale } from '@react-navigation/native';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, useWindowDimensions } from 'react-native';
 
 import { type ColorName, FONT_FAMILIES, type FontSize } from '../../constants/theme';
 import { addDirectionMark, getTextDirection, hasArabicLetters } from '../../domain/textDirection';
 import { useColors } from '../../hooks/useTheme';
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<TextProps, 'allowFontScaling'> {
   size?: FontSize;
   weight?: keyof typeof FONT_FAMILIES;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
   isCentered?: boolean;
   /** Takes the direction from the text's own script instead of from the interface language. */
   followsScript?: boolean;
@@ -18,6 +19,7 @@ export function AppText({
   size = 16,
   weight = 'regular',
   color = 'text',
+  maxFontSizeMultiplier = size > 20 ? 1.4 : 2,
   isCentered = false,
   followsScript = false,
   style,
@@ -29,17 +31,19 @@ export function AppText({
   const text = typeof children === 'string' ? children : null;
   const direction = followsScript && text ? getTextDirection(text) : locale.direction;
   const isArabic = text ? hasArabicLetters(text) : direction === 'rtl';
+  // Scaled here, because Android applies the maximum multiplier to the font size but not to the line height.
+  const fontSize = size * Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
 
   return (
     <Text
-      maxFontSizeMultiplier={size > 20 ? 1.4 : 2}
+      allowFontScaling={false}
       {...props}
       style={[
         {
           color: colors[color],
           fontFamily: FONT_FAMILIES[weight],
-          fontSize: size,
-          lineHeight: Math.round(size * (isArabic ? 1.6 : 1.35)),
+          fontSize,
+          lineHeight: Math.round(fontSize * (isArabic ? 1.6 : 1.4)),
           direction,
           writingDirection: direction,
         },

@@ -2,23 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { Icon, type IconName } from './Icon';
 
 export function Banner({ icon, text, isError }: { icon: IconName; text: string; isError?: boolean }) {
   const colors = useColors();
   const color = isError ? 'errorForeground' : 'accentForeground';
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: isError ? colors.errorSurface : colors.accentSurface }]}
-    >
+    <View style={[styles.banner, { backgroundColor: isError ? colors.errorSurface : colors.accentSurface }]}>
       <Icon name={icon} color={color} />
-      <AppText size={14} weight="semibold" color={color} style={styles.text}>
+      <AlertText size={14} weight="semibold" color={color} style={styles.text}>
         {text}
-      </AppText>
+      </AlertText>
     </View>
   );
 }

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   label: { flexShrink: 1 },
-  value: { maxWidth: 160 },
+  value: { maxWidth: '100%' },
 });

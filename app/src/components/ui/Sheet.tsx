@@ -3,17 +3,17 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheetModal,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
-import { createStyleHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 
 const TOP_MARGIN = 24;
 
@@ -36,10 +36,11 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
   const modalRef = useRef<BottomSheetModal>(null);
+  const name = useId();
+  const { dismiss } = useBottomSheetModal();
 
   useBackButton(() => {
     if (!hasUnsavedInput) onClose();
@@ -48,6 +49,11 @@ export function Sheet({
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  // A keyboard event can cancel the closing that unmounting starts, but not a dismissal.
+  useLayoutEffect(() => () => void dismiss(name), [dismiss, name]);
 
   function handleDismiss() {
     // An unmounted sheet also reports its dismissal, by when `onClose` could close its successor.
@@ -70,6 +76,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
+      name={name}
       accessible={false}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
@@ -79,15 +86,14 @@ export function Sheet({
       snapPoints={isFullHeight ? [maxHeight] : undefined}
       maxDynamicContentSize={maxHeight}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      containerComponent={SheetContainer}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + 16 }]}
@@ -105,11 +111,8 @@ export function Sheet({
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  background: { borderRadius: RADII.sheet, backgroundColor: colors.surface },
-  handle: { paddingBottom: 0 },
-  handleIndicator: { width: 40, backgroundColor: colors.disabled },
+const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 20 },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-}));
+});

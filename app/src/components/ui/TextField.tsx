@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useLocale } from '@react-navigation/native';
+import { useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, RADII } from '../../constants/theme';
@@ -12,11 +13,32 @@ export interface TextFieldProps extends TextInputProps {
   isInSheet?: boolean;
 }
 
-export function TextField({ label, isInSheet = false, style, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  isInSheet = false,
+  value = '',
+  onChangeText,
+  style,
+  ...props
+}: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
   const locale = useLocale();
-  const direction = props.value ? getTextDirection(props.value) : locale.direction;
+
+  // A sheet's portal delivers `value` one commit late, and until then TextInput would revert the typed text.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    onChangeText?.(nextText);
+  }
+
+  const direction = text ? getTextDirection(text) : locale.direction;
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
   return (
     <Input
@@ -26,6 +48,8 @@ export function TextField({ label, isInSheet = false, style, ...props }: TextFie
       cursorColor={colors.accent}
       maxFontSizeMultiplier={2}
       {...props}
+      value={text}
+      onChangeText={changeText}
       style={[styles.input, { textAlign: direction === 'rtl' ? 'right' : 'left' }, style]}
     />
   );

@@ -74,3 +74,7 @@ export function finishRecording(session: Session): void {
 export function getRecordingSpeaker({ lines }: SessionState): LineSpeaker | undefined {
   return lines.find((line) => line.status === 'recording')?.speaker;
 }
+
+export function isAnyoneRecording(state: SessionState): boolean {
+  return getRecordingSpeaker(state) !== undefined;
+}

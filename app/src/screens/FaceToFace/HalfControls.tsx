@@ -34,7 +34,7 @@ export function HalfControls({ session, speaker }: { session: Session; speaker: 
                 size={14}
                 weight="bold"
                 color="accentForeground"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
                 followsScript
               >
                 0.5×

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { LevelMeter } from '../../components/conversation/LevelMeter';
+import { AlertText } from '../../components/ui/AlertText';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Spinner } from '../../components/ui/Spinner';
@@ -57,9 +58,9 @@ export function HalfStatus({ session, line, reader }: HalfStatusProps) {
     return (
       <View style={styles.column}>
         {transcript}
-        <AppText {...textProps} role="alert" size={16} color="errorForeground">
+        <AlertText {...textProps} size={16} color="errorForeground">
           {text.errors[line.errorCode]}
-        </AppText>
+        </AlertText>
         <Button icon="refresh" label={text.retry} isCompact onPress={() => retryLine(session, line.id)} />
       </View>
     );

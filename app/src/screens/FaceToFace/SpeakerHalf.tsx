@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { SPEAKER_COLORS } from '../../constants/theme';
+import { isAnyoneRecording } from '../../domain/conversation/recording';
 import { getReadyLines, isLineInProgress, type Session } from '../../domain/conversation/session';
 import { getLineDirection } from '../../domain/languagePair';
 import type { Line, LineSpeaker } from '../../domain/models';
@@ -31,6 +32,7 @@ export function SpeakerHalf({ session, speaker, onOpenPlayer }: SpeakerHalfProps
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const line = useStore(session.store, (state) => selectVisibleLine(state.lines, speaker));
+  const isRecording = useStore(session.store, isAnyoneRecording);
   const [textArea, setTextArea] = useState({ width: 0, height: 0 });
   const isRotated = speaker === 'other';
 
@@ -51,6 +53,8 @@ export function SpeakerHalf({ session, speaker, onOpenPlayer }: SpeakerHalfProps
       <ScrollView
         key={line?.id}
         persistentScrollbar
+        // On Android, a scroll by the listener would cancel the speaker's press.
+        scrollEnabled={!isRecording}
         onLayout={(event) => setTextArea(event.nativeEvent.layout)}
         contentContainerStyle={styles.content}
       >

@@ -24,7 +24,13 @@ export function BrandHeader() {
       </View>
       <Touchable onPress={() => navigation.navigate('Paywall')} style={styles.usageButton}>
         <View style={styles.usageBadge}>
-          <AppText size={12} weight="semibold" color="accentForeground" isCentered>
+          <AppText
+            size={12}
+            weight="semibold"
+            color="accentForeground"
+            maxFontSizeMultiplier={1.3}
+            isCentered
+          >
             {count === Infinity ? t('usage.unlimited') : t('usage.remaining', { count })}
           </AppText>
         </View>

@@ -23,6 +23,8 @@ const errorListeners = new Set<{ notify: (error: ExpoPurchaseError) => void }>()
 
 /** Configures a reachable store that sells `PRODUCT_ID` to a user with no purchases. */
 export function resetIapMock(platform: 'ios' | 'android'): void {
+  // Store events arrive through `setImmediate`.
+  jest.useRealTimers();
   jest.resetAllMocks();
   jest.replaceProperty(Platform, 'OS', platform);
   purchaseListeners.clear();
