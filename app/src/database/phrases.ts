@@ -44,7 +44,7 @@ export async function selectPhrases(database: Database, filter: PhraseFilter): P
   const { query = '', tag = null, targetLang = null, limit } = filter;
   const { text, key } = createSearchArguments(query);
 
-  // Ranking in one query would sort every match. Each of these reads `phrasesByCreation` until the page is full.
+  // Ranking in one query would sort every match. This reads `phrasesByCreation` until the page is full.
   function selectMatchingRows(condition: string, terms: SqlValue[], rowLimit: number): Promise<PhraseRow[]> {
     return database.getAllAsync(
       `SELECT ${PHRASE_COLUMNS} FROM phrases
