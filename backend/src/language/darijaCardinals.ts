@@ -53,6 +53,8 @@ const CARDINALS: Record<number, string> = {
 /** Units that have another form in 21–99: 22 is "tnayn u 'ashrin", not "jouj u 'ashrin". */
 const COMPOUND_UNITS: Record<number, string> = { 2: 'تنين', 9: 'تسعة' };
 
+export const NUMBER_WORDS = [...Object.entries(CARDINALS), ...Object.entries(COMPOUND_UNITS)];
+
 /** Spells an integer from 0 to `MAX_SPELLED_INTEGER`. */
 export function spellInteger(value: number): string {
   const cardinal = CARDINALS[value];

@@ -9,6 +9,7 @@ import {
 import { ApiError } from '../ApiError';
 import type { InferenceServer } from '../inference/inferenceServer';
 import { convertToAsciiDigits, hasLetters } from '../language/script';
+import { writePricesInDigits } from '../language/spelledPrices';
 import { requestChatJson, RETRY_TEMPERATURE } from './chatCompletion';
 import { findGuardFailure, type GuardFailure } from './guards';
 import { createOutputSchema } from './outputSchema';
@@ -50,10 +51,12 @@ export function createChatTranslator(server: InferenceServer): Translator {
  */
 export async function translateWithRetry(
   server: InferenceServer,
-  request: TranslateRequest,
+  sourceRequest: TranslateRequest,
   signal: AbortSignal,
   driftRetrySignal = signal,
 ): Promise<{ firstAttempt: TranslationAttempt; finalAttempt: TranslationAttempt }> {
+  const { text, from } = sourceRequest;
+  const request = { ...sourceRequest, text: from === 'ar-MA' ? writePricesInDigits(text) : text };
   const firstAttempt = await attemptTranslation(server, request, signal);
   if (!firstAttempt.failure) return { firstAttempt, finalAttempt: firstAttempt };
 

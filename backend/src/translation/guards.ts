@@ -9,7 +9,11 @@ export type GuardFailure =
   | { kind: 'invalid_output' }
   | { kind: 'wrong_script' }
   | { kind: 'changed_amount'; missingAmounts: string[] }
+  | { kind: 'changed_currency' }
   | { kind: 'dialect_drift' };
+
+/** Rial and franc in every language. Written as dirhams, such a price is 20 or 100 times too high. */
+const CURRENCY_SOURCES = ['ريال|r[iy]+a+l', 'فرا?نك|fr[ae]n[ck]'];
 
 /** Returns the most severe failure of `translation`, or null when it passes every guard. */
 export function findGuardFailure(request: TranslateRequest, translation: Translation): GuardFailure | null {
@@ -18,6 +22,9 @@ export function findGuardFailure(request: TranslateRequest, translation: Transla
 
   const missingAmounts = findChangedAmounts(request, translation);
   if (missingAmounts.length > 0) return { kind: 'changed_amount', missingAmounts };
+  if (hasChangedCurrency(request.text, translation.arabic ?? translation.latin ?? '')) {
+    return { kind: 'changed_currency' };
+  }
 
   if (request.to === 'ar-MA' && hasDialectDrift(translation.arabic ?? '')) return { kind: 'dialect_drift' };
   return null;
@@ -48,6 +55,13 @@ function findChangedAmounts(request: TranslateRequest, translation: Translation)
     missingAmounts.push(...findMissingAmounts(translation.arabic, translation.latin));
   }
   return [...new Set(missingAmounts)];
+}
+
+function hasChangedCurrency(sourceText: string, translatedText: string): boolean {
+  return CURRENCY_SOURCES.some((currency) => {
+    const pricePattern = new RegExp(String.raw`\p{Nd}\s*(?:${currency})(?:[eo]?s|en|ات)?(?!\p{L})`, 'iu');
+    return pricePattern.test(sourceText) && !new RegExp(currency, 'iu').test(translatedText);
+  });
 }
 
 function hasDialectDrift(darijaText: string): boolean {

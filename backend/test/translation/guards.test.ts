@@ -100,3 +100,25 @@ describe('dialect drift', () => {
     expect(getFailureKind({ text: 'I want the key', from: 'en', to: 'ar-MSA' }, fields)).toBeNull();
   });
 });
+
+describe('currency', () => {
+  test.each([
+    ['60 ريال', '60 dirhams'],
+    ['60 فرنك', '60'],
+  ])('rejects %s translated as %s', (text, latin) => {
+    expect(getFailureKind(createDarijaRequest(text), { latin })).toBe('changed_currency');
+  });
+
+  test.each([
+    ['60 ريال', '60 riyals'],
+    ['60 فرنك', '60 francs'],
+  ])('accepts %s translated as %s', (text, latin) => {
+    expect(getFailureKind(createDarijaRequest(text), { latin })).toBeNull();
+  });
+
+  test('does not take a name after a number for a currency', () => {
+    const fields = { arabic: 'الرحلة 810 ألمانيا', latin: 'rrihla 810 almanya' };
+
+    expect(getFailureKind(createEnglishRequest('Flight 810 Frankfurt'), fields)).toBeNull();
+  });
+});

@@ -57,6 +57,8 @@ export function getRetryRequirement(failure: GuardFailure): string {
       return 'Write each field in the script that the instructions give for it.';
     case 'changed_amount':
       return `Keep these numbers, in digits, in every field: ${failure.missingAmounts.join('; ')}`;
+    case 'changed_currency':
+      return 'Keep the currency that the text names. It is not dirhams.';
     case 'dialect_drift':
       return 'Use the words of Moroccan street Darija, not Standard or Egyptian Arabic.';
   }
