@@ -108,6 +108,9 @@ async function sendRequest<Result>(options: ClientOptions, request: BackendReque
 
 export function createBackendClient(options: ClientOptions) {
   return {
+    /** Leaves a connection in the pool, so that the next request skips the TCP and TLS handshakes. */
+    openConnection: () =>
+      sendRequest(options, { path: '/health', readResponse: (response) => response.text() }),
     transcribeAudio: (
       audio: Uint8Array<ArrayBuffer>,
       candidateLanguages: Language[],

@@ -59,6 +59,7 @@ export function createMockBackend() {
     title: jest.fn(async (request: TitleRequest) =>
       createJsonResponse({ title: await titleMaker.generateTitle(request, signal) }),
     ),
+    health: jest.fn(() => Promise.resolve(createJsonResponse({ status: 'ok' }))),
     audio: jest.fn(respondWithAudio),
     synthesize: jest.fn<Promise<Response>, [SynthesizeRequest]>(respondWithAudio),
   };
@@ -66,6 +67,7 @@ export function createMockBackend() {
     transcribe: 0,
     translate: 0,
     title: 0,
+    health: 0,
     audio: 0,
     synthesize: 0,
   };
@@ -82,6 +84,8 @@ export function createMockBackend() {
         return endpoints.title(titleRequestSchema.parse(body));
       case '/synthesize':
         return endpoints.synthesize(synthesizeRequestSchema.parse(body));
+      case '/health':
+        return endpoints.health();
       default:
         return endpoints.audio();
     }

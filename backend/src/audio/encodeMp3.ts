@@ -7,6 +7,8 @@ export async function encodeMp3(wav: Buffer, signal: AbortSignal): Promise<Buffe
     [
       ...['-f', 'wav', '-i', 'pipe:0'],
       ...['-ac', '1', '-ar', '24000', '-c:a', 'libmp3lame', '-b:a', '32k'],
+      // Halves the encoding time of LAME's default level.
+      ...['-compression_level', '7'],
       ...['-id3v2_version', '0', '-f', 'mp3', '-flush_packets', '0', 'pipe:1'],
     ],
     // Under overload, a line that is already translated finishes before a new upload is decoded.

@@ -18,11 +18,16 @@ export function replaceLineWithHint(
 }
 
 async function recordUntilRelease({ session, signal }: LineTask) {
-  const { recordingStore, services } = session.runtime;
+  const { recordingStore, services, backend } = session.runtime;
   const stopRecordingController = new AbortController();
   signal.addEventListener('abort', () => stopRecordingController.abort());
   session.store.setState({ stopRecordingController });
   recordingStore.setState({ progress: { level: 0, elapsedSeconds: 0 } });
+  // The connection opens while the user speaks. A failure is ignored, because the upload then reports its own.
+  const connectionTimer = setTimeout(
+    () => void backend.openConnection().catch(() => null),
+    MIN_AUDIO_SECONDS * 1000,
+  );
   try {
     return await services.recorder.recordAudio({
       maxSeconds: MAX_RECORDING_SECONDS,
@@ -30,6 +35,7 @@ async function recordUntilRelease({ session, signal }: LineTask) {
       onProgress: (progress) => recordingStore.setState({ progress }),
     });
   } finally {
+    clearTimeout(connectionTimer);
     recordingStore.setState({ progress: null });
     session.store.setState({ stopRecordingController: null });
   }

@@ -42,6 +42,20 @@ describe('holding a microphone', () => {
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
+  test('opens the connection before the release', async () => {
+    await holdMicrophone(USER_MICROPHONE);
+
+    expect(device.backend.health).toHaveBeenCalledTimes(1);
+  });
+
+  test('still translates when opening the connection fails', async () => {
+    device.backend.health.mockRejectedValue(new Error('Connection reset'));
+
+    await speakLine(USER_MICROPHONE);
+
+    expect(getHalf('Darija').getByText('bshhal hada?')).toBeOnTheScreen();
+  });
+
   test('disables only the other microphone', async () => {
     await holdMicrophone(USER_MICROPHONE);
 
@@ -131,7 +145,7 @@ describe('an empty recording', () => {
 
     await speakLine(USER_MICROPHONE);
 
-    expect(device.backend.fetch).not.toHaveBeenCalled();
+    expect(device.backend.transcribe).not.toHaveBeenCalled();
     expect(screen.getByText(en.conversation.holdLonger)).toBeOnTheScreen();
   });
 
@@ -211,7 +225,7 @@ describe('ending the conversation', () => {
     await pressButton('End conversation');
 
     expect(device.audioRecorder.isRecording).toBe(false);
-    expect(device.backend.fetch).not.toHaveBeenCalled();
+    expect(device.backend.transcribe).not.toHaveBeenCalled();
   });
 
   test('deletes the recordings and keeps the spoken translations', async () => {
