@@ -18,11 +18,11 @@ export function EmptyState({ pose, title, description, children }: EmptyStatePro
   return (
     <Entrance style={styles.container}>
       <Mascot pose={pose} size={isShortScreen ? 104 : 168} />
-      <AppText size={20} weight="semibold" isCentered>
+      <AppText size={20} weight="semibold" isCentered followsScript>
         {title}
       </AppText>
       {description && (
-        <AppText size={14} color="textSecondary" isCentered>
+        <AppText size={14} color="textSecondary" isCentered followsScript>
           {description}
         </AppText>
       )}
