@@ -26,6 +26,10 @@ jest.mock('expo-haptics', () => ({ ...jest.requireActual<object>('expo-haptics')
 
 let device: TestDevice;
 
+function getRequestPaths(): string[] {
+  return device.backend.fetch.mock.calls.map(([address]) => new URL(address).pathname);
+}
+
 beforeEach(async () => {
   device = await openMode('Face to face');
   jest.mocked(impactAsync).mockReset().mockResolvedValue();
@@ -145,7 +149,7 @@ describe('an empty recording', () => {
 
     await speakLine(USER_MICROPHONE);
 
-    expect(device.backend.transcribe).not.toHaveBeenCalled();
+    expect(getRequestPaths()).toEqual(['/health']);
     expect(screen.getByText(en.conversation.holdLonger)).toBeOnTheScreen();
   });
 
@@ -225,7 +229,7 @@ describe('ending the conversation', () => {
     await pressButton('End conversation');
 
     expect(device.audioRecorder.isRecording).toBe(false);
-    expect(device.backend.transcribe).not.toHaveBeenCalled();
+    expect(getRequestPaths()).toEqual(['/health']);
   });
 
   test('deletes the recordings and keeps the spoken translations', async () => {
