@@ -9,13 +9,11 @@ import {
 import { waitForDelay } from '../../domain/abortSignals';
 import type { Recorder } from '../Services';
 import { configureAudioSession } from './audioSession';
+import { RECORDING_FORMAT } from './recordingFormat';
 
-/** Mono AAC at the recognizers' sample rate: a quarter of the upload size of `HIGH_QUALITY`. */
 export const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
-  sampleRate: 16_000,
-  numberOfChannels: 1,
-  bitRate: 32_000,
+  ...RECORDING_FORMAT,
   isMeteringEnabled: true,
 };
 
