@@ -1,6 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp, pressButton, pressElement, settleApp, typeText } from './appDriver';
+import { getSheet, pressButtonWithin } from './conversationDriver';
 import type { TestDevice } from './testDevice';
 
 export const OFFLINE_MESSAGE = "You're offline — saved phrases still work";
@@ -29,7 +30,7 @@ export async function setSwitch(name: string, isEnabled: boolean): Promise<void>
 }
 
 export function pressSheetButton(sheetTitle: string, name: string): Promise<void> {
-  return pressElement(within(screen.getByLabelText(sheetTitle)).getByRole('button', { name }));
+  return pressButtonWithin(getSheet(sheetTitle), name);
 }
 
 /** Works in Chat and in Add a phrase. */
