@@ -7,7 +7,7 @@ const END_DISTANCE = 48;
 
 /**
  * List props that keep the end in view as rows grow or the keyboard opens, until the user scrolls up.
- * FlashList's own autoscroll ignores the keyboard, and stops after a row that is taller than its threshold.
+ * FlashList's own autoscroll can stop following after a row that is taller than its threshold.
  */
 export function useAutoScroll<Item>(isEnabled: boolean) {
   const ref = useRef<FlashListRef<Item>>(null);
